@@ -1,0 +1,57 @@
+import { findPeak } from './catalogue.js';
+import { FIRST_DAY, isDay } from './days.js';
+
+export const NOTES_LIMIT = 2000;
+export const CLIMBS_LIMIT = 50000;
+
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** Trims, and replaces what a database cannot hold: NUL, and half of an emoji. */
+export function cleanNotes(notes) {
+  return notes
+    .replaceAll('\0', '')
+    .replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'))
+    .trim();
+}
+
+export const notesLength = (notes) => Array.from(cleanNotes(notes)).length;
+
+export function dayProblem(day, lastDay) {
+  if (!isDay(day)) return 'invalid_day';
+  if (day < FIRST_DAY) return 'day_too_early';
+  return day > lastDay ? 'future_day' : null;
+}
+
+export function notesProblem(notes) {
+  return notes.length > NOTES_LIMIT && notesLength(notes) > NOTES_LIMIT ? 'notes_too_long' : null;
+}
+
+/** The code of the first thing wrong with a climb, or null. */
+export function climbProblem({ peak_id, climbed_on, notes, deleted }, lastDay) {
+  if (!findPeak(peak_id)) return 'unknown_peak';
+  // A climb that was refused for its date must still be deletable.
+  if (deleted) return isDay(climbed_on) ? null : 'invalid_day';
+  return dayProblem(climbed_on, lastDay) ?? notesProblem(notes);
+}
+
+/** A climb logged further east can be "tomorrow" here; its notes must stay editable. */
+export function lastAllowedDay(today, stored) {
+  return stored && stored.sync_state !== 'conflict' && stored.climbed_on > today ? stored.climbed_on : today;
+}
+
+/** The fields that travel between phone and server. */
+export function climbFields({ peak_id, climbed_on, notes, created_at, updated_at, deleted }) {
+  return { peak_id, climbed_on, notes: deleted ? '' : cleanNotes(notes), created_at, updated_at, deleted };
+}
+
+/** Whether something read from disk or the network is whole enough to show and merge. */
+export function hasClimbShape(row) {
+  return (
+    findPeak(row?.peak_id) !== undefined &&
+    /^\d{4}-\d\d-\d\d$/.test(row.climbed_on) &&
+    typeof row.notes === 'string' &&
+    typeof row.created_at === 'string' &&
+    typeof row.deleted === 'boolean' &&
+    Date.parse(row.updated_at) > -Infinity
+  );
+}
