@@ -1,0 +1,46 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import { isTimestamp } from '../rules/days.js';
+import { replyWithError } from './errors.js';
+import { accountRoutes } from './routes/account_routes.js';
+import { signInRoutes } from './routes/sign_in_routes.js';
+import { webRoutes } from './routes/web_routes.js';
+
+// "true" would make Fastify believe every hop, the client's own claim included.
+function proxiesToTrust(setting) {
+  const hops = setting === 'true' ? 1 : setting === 'false' ? 0 : Number(setting);
+  return Number.isInteger(hops) ? hops > 0 && ((_, hop) => hop < hops) : setting;
+}
+
+export async function buildApi({ db, sendCode, now = Date.now, trustProxy = '', webRoot }) {
+  const app = Fastify({
+    logger: { level: 'warn' },
+    bodyLimit: 32 * 1024,
+    requestTimeout: 30000,
+    trustProxy: proxiesToTrust(trustProxy),
+    frameworkErrors: replyWithError,
+    // A request that slips in while the server drains is answered, not met with an error in another shape.
+    return503OnClosing: false,
+    ajv: { customOptions: { coerceTypes: false, formats: { 'utc-milliseconds': isTimestamp } } },
+  });
+  app.setErrorHandler(replyWithError);
+
+  // HTTP clients label an absent body in many ways, and the routes that need one say so themselves.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+
+  // Any origin is safe here: the credential is a bearer token, never a cookie.
+  await app.register(cors, { methods: 'GET,POST,PUT,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
+  await app.register(signInRoutes, { db, now, sendCode });
+  await app.register(accountRoutes, { db, now });
+  await app.register(webRoutes, { webRoot });
+
+  app.get('/health', async () => {
+    await db.selectFrom('accounts').select('id').limit(1).execute();
+    return { status: 'ok' };
+  });
+  return app;
+}
