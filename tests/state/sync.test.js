@@ -1,0 +1,225 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { retryDelay } from '../../state/core/sync.js';
+import { headlessPhone, signedInPhone } from '../support/headless_phone.js';
+import { startLocalApi } from '../support/local_api.js';
+import { manyClimbs, newEmail } from '../support/samples.js';
+
+const MINUTE = 60000;
+const DAY = 24 * 60 * MINUTE;
+
+async function phonesOfOneHiker(t, count) {
+  const server = await startLocalApi(t);
+  const email = newEmail();
+  const phones = [];
+  while (phones.length < count) phones.push(await signedInPhone(server, email));
+  return { server, email, phones };
+}
+
+const isClimbUpload = ({ method, url }) => method === 'put' && url.startsWith('/climbs');
+const ourError = (status, code, headers = {}) => ({ status, headers, data: { error: { code, message: code } } });
+
+test('case 16: a climb logged offline reaches a phone that pulled in the meantime', async (t) => {
+  const {
+    server,
+    phones: [a, b],
+  } = await phonesOfOneHiker(t, 2);
+  await a.save({ notes: 'Saturday' });
+  [server.clock.time, b.clock.time] = [server.clock.time + DAY, b.clock.time + DAY];
+  await b.save({ notes: 'Sunday' });
+  await b.sync();
+  server.clock.time += DAY;
+  await a.sync();
+  await b.sync();
+  assert.deepEqual(b.notes(), ['Saturday', 'Sunday']);
+});
+
+test('case 17: a delete beats an older offline edit everywhere, and the badge stays', async (t) => {
+  const {
+    server,
+    email,
+    phones: [a, b],
+  } = await phonesOfOneHiker(t, 2);
+  const id = await a.save({ notes: 'First' });
+  await a.sync();
+  await b.sync();
+  b.clock.time += 5 * MINUTE;
+  await b.save({ id, notes: 'Edited' });
+  a.clock.time += 10 * MINUTE;
+  await a.remove(id);
+  await a.sync();
+  await b.sync();
+  for (const phone of [a, b, await signedInPhone(server, email)]) {
+    assert.deepEqual(phone.notes(), []);
+    assert.ok(phone.diary().unlocks.has('first-summit'));
+  }
+});
+
+test('case 18: an edit made during an upload outlives the reply, and is sent', async (t) => {
+  const {
+    phones: [a, b],
+  } = await phonesOfOneHiker(t, 2);
+  const id = await a.save({ notes: 'v1' });
+  a.intercept = async (request, send) => {
+    const reply = await send();
+    await a.save({ id, notes: 'v2' });
+    a.offline = true;
+    return reply;
+  };
+  await a.sync();
+  assert.deepEqual([a.row(id).notes, a.row(id).sync_state], ['v2', 'pending']);
+  Object.assign(a, { intercept: null, offline: false });
+  await a.sync();
+  await b.sync();
+  assert.deepEqual(b.notes(), ['v2']);
+});
+
+test('case 20: a clock that is a year fast freezes no row and blocks no pull', async (t) => {
+  const {
+    phones: [a, b],
+  } = await phonesOfOneHiker(t, 2);
+  a.clock.time += 365 * DAY;
+  const id = await a.save({ notes: 'From the future' });
+  await a.sync();
+  await b.sync();
+  await b.save({ id, notes: 'Corrected' });
+  await b.save({ notes: 'Another' });
+  await b.sync();
+  await a.sync();
+  assert.deepEqual(a.notes(), ['Another', 'Corrected']);
+});
+
+test('a refused climb is marked with the reason, holds up no other, and an edit sends it again', async (t) => {
+  const {
+    phones: [a],
+  } = await phonesOfOneHiker(t, 1);
+  a.clock.time += 30 * DAY;
+  const refused = await a.save({ climbed_on: '2026-08-01' });
+  const fine = await a.save();
+  await a.sync();
+  await a.launch();
+  assert.deepEqual([a.row(refused).sync_state, a.row(refused).refusal], ['conflict', 'future_day']);
+  assert.equal(a.row(fine).sync_state, 'synced');
+
+  await a.save({ id: refused, climbed_on: '2026-07-02' });
+  assert.equal(a.row(refused).sync_state, 'pending');
+  await a.sync();
+  assert.equal(a.row(refused).sync_state, 'synced');
+});
+
+test('a climb that the server keeps failing on holds up no other', async (t) => {
+  const {
+    phones: [a],
+  } = await phonesOfOneHiker(t, 1);
+  const ids = [];
+  for (const notes of ['bad', 'bad', 'bad', 'good']) ids.push(await a.save({ notes }));
+  a.intercept = (request, send) => (request.data?.includes('"bad"') ? ourError(500, 'server_error') : send());
+  await a.sync();
+  await a.clock.pass(MINUTE);
+  assert.deepEqual(
+    ids.map((id) => a.row(id).sync_state),
+    ['pending', 'pending', 'pending', 'synced'],
+  );
+});
+
+const loginPage = (status) => ({ status, headers: {}, data: '<html>Welcome to the hut</html>' });
+const PASSING_TROUBLES = {
+  408: ourError(408, 'timeout'),
+  429: ourError(429, 'rate_limited'),
+  503: ourError(503, 'unavailable'),
+  'a login page': loginPage(200),
+  'a login page that says 400': loginPage(400),
+  'a login page that says 401': loginPage(401),
+  'JSON that is not ours': { status: 200, headers: {}, data: { ok: true } },
+};
+
+for (const [trouble, reply] of Object.entries(PASSING_TROUBLES)) {
+  test(`${trouble} leaves a climb pending, and the retry sends it`, async (t) => {
+    const {
+      phones: [a],
+    } = await phonesOfOneHiker(t, 1);
+    const id = await a.save();
+    a.intercept = () => reply;
+    await a.sync();
+    assert.equal(a.row(id).sync_state, 'pending');
+    a.intercept = null;
+    await a.clock.pass(MINUTE);
+    assert.equal(a.row(id).sync_state, 'synced');
+  });
+}
+
+test('retries back off to a cap, with jitter, and respect Retry-After', async (t) => {
+  const {
+    phones: [a],
+  } = await phonesOfOneHiker(t, 1);
+  const nextDelay = () => [...a.clock.timers].map(({ delay }) => delay / 1000);
+  a.offline = true;
+  const delays = [];
+  for (await a.sync(); delays.length < 10; await a.clock.pass(DAY)) delays.push(...nextDelay());
+  assert.deepEqual(delays, [2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+  assert.equal(retryDelay(3, 0), 4000);
+
+  Object.assign(a, { offline: false, intercept: () => ourError(429, 'rate_limited', { 'retry-after': '900' }) });
+  await a.sync();
+  assert.deepEqual(nextDelay(), [900]);
+});
+
+test('runs never overlap, and each climb is sent once', async (t) => {
+  const {
+    phones: [a],
+  } = await phonesOfOneHiker(t, 1);
+  await Promise.all([a.save(), a.save()]);
+  let [open, most, uploads] = [0, 0, 0];
+  a.intercept = (request, send) => {
+    most = Math.max(most, ++open);
+    uploads += isClimbUpload(request);
+    return send().finally(() => open--);
+  };
+  await Promise.all([a.sync(), a.sync(), a.sync()]);
+  assert.deepEqual({ most, uploads }, { most: 1, uploads: 2 });
+});
+
+test('a restore that breaks off says so, allows logging, and finishes later', async (t) => {
+  const server = await startLocalApi(t);
+  const hiker = await server.signIn();
+  await hiker.putAll(manyClimbs(1200));
+  const phone = await headlessPhone(server).launch();
+  phone.intercept = (request, send) => (request.params?.since ? Promise.reject(new Error('Lost')) : send());
+  await phone.signIn(hiker.email);
+  assert.deepEqual([phone.diary().restoring, phone.diary().climbs.length], [true, 1000]);
+
+  await phone.save();
+  phone.intercept = null;
+  await phone.launch();
+  await phone.sync();
+  assert.deepEqual([phone.diary().restoring, phone.diary().climbs.length], [false, 1201]);
+  assert.equal((await hiker.pullAll()).length, 1201);
+});
+
+test('the cursor does not move past rows that could not be stored', async (t) => {
+  const {
+    phones: [a, b],
+  } = await phonesOfOneHiker(t, 2);
+  await a.save({ notes: 'Wanted' });
+  await a.sync();
+  const write = b.storage.multiSet;
+  b.storage.multiSet = (pairs) => (pairs[0][0].includes('/climb/') ? Promise.reject(new Error('Full')) : write(pairs));
+  await b.sync();
+  assert.equal(b.session().sync.store.getState().failure, 'storage');
+  b.storage.multiSet = write;
+  await b.launch();
+  await b.sync();
+  assert.deepEqual(b.notes(), ['Wanted']);
+});
+
+test('a reply in one browser tab does not overwrite an edit made in another', async (t) => {
+  const {
+    server,
+    phones: [first],
+  } = await phonesOfOneHiker(t, 1);
+  const id = await first.save({ notes: 'First tab' });
+  const second = await headlessPhone(server, first.disk).launch();
+  await second.save({ id, notes: 'Second tab' });
+  await first.sync();
+  assert.deepEqual((await second.launch()).notes(), ['Second tab']);
+});
