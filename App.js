@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { FONT_FILES } from './components/font_files';
+import { CrashGuard } from './components/layout/crash_guard';
+import { CLIP, colours, COLUMN_WIDTH } from './components/theme';
+import { RootStack } from './navigation/root_stack';
+import { launch, useLaunch } from './state/services';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App() {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const ready = useLaunch((state) => state.ready) && Boolean(hasFonts || fontError);
+  useEffect(() => launch(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <StatusBar style="dark" />
+      <View role="main" style={styles.column}>
+        <CrashGuard>{ready && <RootStack />}</CrashGuard>
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { alignItems: 'center', backgroundColor: colours.rule },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: CLIP, backgroundColor: colours.ground },
+});

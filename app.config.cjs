@@ -1,0 +1,64 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const bg = require('./locales/bg.json');
+const en = require('./locales/en.json');
+const { version } = require('./package.json');
+
+const APP_ID = 'app.mountainpeaktracker';
+const NAVY = '#004777';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+
+// Android's AsyncStorage stops at 6 MB. This is room for an account's 50,000 climbs with the longest notes.
+const withRoomForTheDiary = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = [
+      ...gradle.modResults.filter((item) => item.key !== key),
+      { type: 'property', key, value: '512' },
+    ];
+    return gradle;
+  });
+
+const systemText = ({ app }) => ({
+  ios: { CFBundleDisplayName: app.short_name, NSLocationWhenInUseUsageDescription: app.location_prompt },
+  android: { app_name: app.short_name },
+});
+
+module.exports = () =>
+  withRoomForTheDiary({
+    name: en.app.name,
+    slug: 'mountain-peak-tracker',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/images/icon.png',
+    locales: { en: systemText(en), bg: systemText(bg) },
+    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: { foregroundImage: './assets/images/adaptive_icon.png', backgroundColor: NAVY },
+      blockedPermissions: [
+        'ACCESS_WIFI_STATE',
+        'READ_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'VIBRATE',
+        'WRITE_EXTERNAL_STORAGE',
+      ].map((name) => `android.permission.${name}`),
+    },
+    web: { favicon: './assets/images/favicon.png' },
+    extra: { hasGoogleMapsKey: Boolean(mapsKey) },
+    plugins: [
+      ['expo-localization', { supportedLocales: ['en', 'bg'] }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: en.app.location_prompt,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-splash-screen', { image: './assets/images/splash.png', imageWidth: 200, backgroundColor: NAVY }],
+      ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    ],
+  });

@@ -1,0 +1,71 @@
+import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findPeak, mountainOf } from '../../rules/catalogue.js';
+import { openSheet } from '../../state/overlays';
+import { useWording } from '../../state/use_wording';
+import { Icon } from '../controls/icon';
+import { Tappable } from '../controls/tappable';
+import { Words } from '../controls/words';
+import { surfaces } from '../theme';
+import { CalendarChip } from './calendar_chip';
+
+const SYNC_MARKS = {
+  synced: { shape: faCloud, colour: 'muted' },
+  pending: { shape: faCloudArrowUp, colour: 'amberInk' },
+  conflict: { shape: faTriangleExclamation, colour: 'darkRed' },
+};
+
+/** `underYear`: a heading above gives the year. `underPeak`: the page already names the peak. */
+export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, testID }) {
+  const { t, own, day, fullName, language } = useWording();
+  const peak = findPeak(climb.peak_id);
+  const mountain = !underPeak && mountainOf(peak, language);
+  const firstLine = climb.notes.split(/\r|\n/, 1)[0].slice(0, 200);
+  const mark = SYNC_MARKS[climb.sync_state] ?? SYNC_MARKS.pending;
+  const state = t(`sync.${climb.sync_state}`);
+  const reason =
+    climb.sync_state === 'conflict' &&
+    t('sync.refused', { reason: t(`problems.${climb.refusal}`, { defaultValue: t('problems.other') }) });
+
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={[fullName(peak), day(climb.climbed_on), firstLine, state, reason].filter(Boolean).join(', ')}
+      onPress={() => openSheet('climb', { climbId: climb.id })}
+      style={styles.card}
+    >
+      <CalendarChip day={climb.climbed_on} withYear={!underYear && !underPeak} />
+      <View style={styles.entry}>
+        <Words kind="name">
+          {underPeak ? day(climb.climbed_on) : own(peak, 'name')}
+          {mountain && <Words kind="small" colour="muted">{` ${mountain}`}</Words>}
+        </Words>
+        {firstLine !== '' && (
+          <Words kind="small" colour="muted" numberOfLines={1}>
+            {firstLine}
+          </Words>
+        )}
+        {reason && (
+          <Words kind="small" colour="darkRed">
+            {reason}
+          </Words>
+        )}
+      </View>
+      <View style={styles.sync}>
+        <Icon {...mark} size={18} />
+        <Words kind="tiny" colour={mark.colour} numberOfLines={1}>
+          {state}
+        </Words>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.row, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 9 },
+  entry: { flex: 1, gap: 1 },
+  sync: { alignItems: 'center', maxWidth: '25%' },
+});

@@ -1,0 +1,61 @@
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../controls/button';
+import { Icon } from '../controls/icon';
+import { Words } from '../controls/words';
+import { colours } from '../theme';
+
+const TONES = {
+  info: { icon: faCircleInfo, ink: 'navy', backgroundColor: colours.sky, borderColor: colours.teal },
+  caution: {
+    icon: faTriangleExclamation,
+    ink: 'amberInk',
+    backgroundColor: colours.paleAmber,
+    borderColor: colours.amber,
+  },
+  good: { icon: faCircleInfo, ink: 'greenInk', backgroundColor: colours.paleGreen, borderColor: colours.green },
+};
+
+/** A short message, with at most one `action`: `{ label, onPress, testID }`. */
+export function NoticeCard({ text, detail, tone = 'info', icon, action, testID }) {
+  const { icon: usualIcon, ink, ...paint } = TONES[tone];
+  return (
+    <View testID={testID} style={[styles.card, paint]}>
+      <View style={styles.message}>
+        <Icon shape={icon ?? usualIcon} size={20} colour={ink} />
+        <View style={styles.lines}>
+          <Words kind="small">{text}</Words>
+          {detail && (
+            <Words kind="tiny" colour="muted">
+              {detail}
+            </Words>
+          )}
+        </View>
+      </View>
+      {action && <Button kind="link" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderWidth: 1,
+    borderRadius: 10,
+    paddingHorizontal: 10,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 9,
+  },
+  lines: { flex: 1 },
+  action: { maxWidth: '100%' },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../state/use_wording';
+import { Tappable } from '../controls/tappable';
+import { Words } from '../controls/words';
+import { MountainPicture } from '../pictures/mountain_picture';
+import { StatusMark } from '../pictures/status_mark';
+import { colours, surfaces } from '../theme';
+import { DifficultyBadge } from './difficulty_badge';
+
+export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID }) {
+  const { t, own, metres, whereabouts } = useWording();
+  const navigation = useNavigation();
+  const [name, place, height] = [own(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
+  const spoken = [name, place, height, t(`difficulty.${peak.difficulty}`), distance, climbed && t('peak.climbed')];
+
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Peak', { id: peak.id })}
+      style={styles.card}
+    >
+      <View style={styles.picture}>
+        <MountainPicture peak={peak} climbed={climbed} />
+        <Words kind="tinyStrong" colour="navy" style={styles.number}>
+          {peak.number}
+        </Words>
+      </View>
+      <View style={styles.facts}>
+        <Words kind="name">{name}</Words>
+        <Words kind="small" colour="muted">
+          {place}
+        </Words>
+        <View style={styles.figures}>
+          <Words kind="smallStrong">{height}</Words>
+          <DifficultyBadge difficulty={peak.difficulty} />
+          {distance && <Words kind="small">{distance}</Words>}
+        </View>
+      </View>
+      {climbed && (
+        <View testID="climbed-tick" style={styles.tick}>
+          <StatusMark climbed />
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.row, flexDirection: 'row', minHeight: 84 },
+  picture: { width: 80, backgroundColor: colours.sky },
+  number: { margin: 6 },
+  facts: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 8, paddingLeft: 12, paddingRight: 6 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  tick: { justifyContent: 'center', paddingRight: 10 },
+});

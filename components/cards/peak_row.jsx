@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mountainOf } from '../../rules/catalogue.js';
+import { useWording } from '../../state/use_wording';
+import { Tappable } from '../controls/tappable';
+import { Words } from '../controls/words';
+import { StatusMark } from '../pictures/status_mark';
+import { colours } from '../theme';
+
+/** A peak in a sheet's list. With an `origin` it also tells how far the peak is, and which way. */
+export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
+  const { t, own, metres, way, language } = useWording();
+  const name = own(peak, 'name');
+  const facts = [mountainOf(peak, language), metres(peak.elevation_m), note].filter(Boolean).join(' · ');
+  const route = origin && way(origin, peak);
+  const spoken = [name, facts, route && `${route.distance} ${route.spoken}`, climbed && t('peak.climbed')];
+
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onChoose(peak)}
+      style={styles.row}
+    >
+      <StatusMark climbed={climbed} />
+      <View style={styles.names}>
+        <Words kind="name">{name}</Words>
+        <Words kind="small" colour="muted">
+          {facts}
+        </Words>
+      </View>
+      {route && (
+        <View style={styles.route}>
+          <Words kind="strong">{route.distance}</Words>
+          <Words kind="small" colour="muted">
+            {route.point}
+          </Words>
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 7,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  names: { flex: 1 },
+  route: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,47 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../state/use_wording';
+import { Icon } from '../controls/icon';
+import { Tappable } from '../controls/tappable';
+import { Words } from '../controls/words';
+import { colours, surfaces } from '../theme';
+
+export function RangesCard({ ranges, onOpen }) {
+  const { t, own } = useWording();
+  return (
+    <View style={styles.card}>
+      {ranges.map(({ range, done, total }) => (
+        <Tappable
+          key={range.id}
+          testID={`range-${range.id}`}
+          aria-label={`${own(range, 'name')}, ${t('common.of', { done, total })}`}
+          onPress={() => onOpen(range, done === total)}
+          style={styles.range}
+        >
+          <View style={styles.line}>
+            <Words style={styles.name}>{own(range, 'name')}</Words>
+            <Words kind="smallStrong">{`${done}/${total}`}</Words>
+            {done === total ? (
+              <Icon shape={faCircleCheck} colour="green" />
+            ) : (
+              <Icon shape={faChevronRight} colour="muted" />
+            )}
+          </View>
+          <View style={styles.track}>
+            <View style={[styles.bar, { width: `${(done / total) * 100}%` }]} />
+          </View>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.tile, paddingVertical: 10 },
+  range: { justifyContent: 'center', gap: 5, paddingVertical: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1 },
+  track: { height: 6, borderRadius: 3, backgroundColor: colours.rule, overflow: 'hidden' },
+  bar: { height: 6, borderRadius: 3, backgroundColor: colours.green },
+});

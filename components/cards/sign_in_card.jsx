@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { CODE_MINUTES } from '../../rules/sign_in.js';
+import { showToast } from '../../state/overlays';
+import { useSignIn } from '../../state/use_sign_in';
+import { useWording } from '../../state/use_wording';
+import { Button } from '../controls/button';
+import { TextField } from '../controls/field';
+import { Words } from '../controls/words';
+import { surfaces, typeScale } from '../theme';
+
+export function SignInCard({ onSignedIn }) {
+  const { t, language } = useWording();
+  const form = useSignIn({ language, onSignedIn });
+  const problem = form.problem && t(`sign_in.problems.${form.problem.name}`, { count: form.problem.minutes });
+  const send = () => form.sendCode(() => form.sentTo && showToast(t('sign_in.sent_again')));
+
+  return (
+    <View style={styles.card}>
+      <TextField
+        testID="email-input"
+        label={t('sign_in.email')}
+        problem={!form.sentTo && problem}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        value={form.email}
+        onChangeText={form.typeEmail}
+        onSubmitEditing={send}
+      />
+      {form.sentTo && (
+        <>
+          <Words kind="small" colour="muted">
+            {t('sign_in.sent', { minutes: CODE_MINUTES })}
+          </Words>
+          <TextField
+            testID="code-input"
+            label={t('sign_in.code')}
+            problem={problem}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+            value={form.code}
+            onChangeText={form.typeCode}
+            style={styles.code}
+          />
+          {form.retryCode && <Button testID="retry-code" label={t('common.retry')} onPress={form.retryCode} />}
+        </>
+      )}
+      <Button
+        testID="send-code"
+        kind={form.sentTo ? 'outline' : 'primary'}
+        label={t(form.sentTo ? 'sign_in.resend' : 'sign_in.send')}
+        busy={form.busy}
+        onPress={send}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.tile, gap: 12 },
+  code: { ...typeScale.title, letterSpacing: 6, textAlign: 'center' },
+});

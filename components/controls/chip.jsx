@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { colours } from '../theme';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+import { Words } from './words';
+
+export function Chip({ label, active, icon, ...rest }) {
+  const ink = active ? 'white' : 'navy';
+  return (
+    <Tappable aria-label={label} style={styles.target} {...rest}>
+      <View style={[styles.pill, active && styles.active]}>
+        <Words kind={active ? 'smallStrong' : 'small'} colour={ink} style={styles.label}>
+          {label}
+        </Words>
+        {icon && <Icon shape={icon} size={13} colour={ink} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export function ChipRow({ style, ...rest }) {
+  return <View style={[styles.row, style]} {...rest} />;
+}
+
+/** One choice among `options`, each `{ value, label, testID }`. */
+export function ChipChoice({ label, options, value, onChoose, style }) {
+  return (
+    <ChipRow role="radiogroup" aria-label={label} style={style}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          active={option.value === value}
+          label={option.label}
+          testID={option.testID}
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, pointerEvents: 'box-none' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 12,
+    borderRadius: 18,
+    borderWidth: 1.5,
+    borderColor: colours.teal,
+    backgroundColor: colours.white,
+  },
+  active: { backgroundColor: colours.navy, borderColor: colours.navy },
+  label: { flexShrink: 1 },
+});

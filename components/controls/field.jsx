@@ -1,0 +1,52 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colours, surfaces, typeScale } from '../theme';
+import { Words } from './words';
+
+export function Problem({ children }) {
+  return (
+    <Words role="alert" kind="smallStrong" colour="darkRed">
+      {children}
+    </Words>
+  );
+}
+
+/** A label over a control, and under it what is wrong. */
+export function Field({ label, aside, problem, children }) {
+  return (
+    <View style={styles.field}>
+      <View style={styles.heading}>
+        <Words kind="smallStrong" colour="muted" style={styles.label}>
+          {label}
+        </Words>
+        {aside}
+      </View>
+      {children}
+      {problem && <Problem>{problem}</Problem>}
+    </View>
+  );
+}
+
+export function TextBox({ style, ...rest }) {
+  return <TextInput placeholderTextColor={colours.muted} style={[styles.input, style]} {...rest} />;
+}
+
+export function TextField({ label, aside, problem, style, ...rest }) {
+  return (
+    <Field label={label} aside={aside} problem={problem}>
+      <TextBox
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        style={[style, problem && styles.invalid]}
+        {...rest}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  label: { flex: 1 },
+  input: { ...surfaces.field, ...typeScale.body, color: colours.ink, paddingHorizontal: 12, paddingVertical: 10 },
+  invalid: { borderColor: colours.darkRed },
+});

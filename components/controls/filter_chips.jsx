@@ -1,0 +1,70 @@
+import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { DIFFICULTIES, PEAKS, RANGES } from '../../rules/catalogue.js';
+import { openSheet } from '../../state/overlays';
+import { changeFilters, useFilters } from '../../state/peak_filters';
+import { useMayLocate } from '../../state/position_hooks';
+import { useWording } from '../../state/use_wording';
+import { Chip, ChipRow } from './chip';
+
+function optionsByFilter({ t, own, language }) {
+  const named = (group) => (value) => ({ value, label: t(`${group}.${value}`) });
+  const regions = new Map(PEAKS.map((peak) => [peak.region_en, own(peak, 'region')]));
+  const { compare } = new Intl.Collator(language);
+  return {
+    range: RANGES.map((range) => ({ value: range.id, label: own(range, 'name') })),
+    region: [...regions].map(([value, label]) => ({ value, label })).sort((a, b) => compare(a.label, b.label)),
+    difficulty: DIFFICULTIES.map(named('difficulty')),
+    status: ['unclimbed', 'climbed'].map(named('status')),
+  };
+}
+
+/** An idle chip opens its options. An active one shows its value, and a tap clears it. */
+export const FilterChips = memo(function FilterChips() {
+  const wording = useWording();
+  const { t } = wording;
+  const filters = useFilters(useShallow(({ query, ...chosen }) => chosen));
+  const mayLocate = useMayLocate();
+  const sort = filters.sort === 'distance' && !mayLocate ? 'elevation' : filters.sort;
+
+  const choose = (name, options, value) => () =>
+    openSheet('options', {
+      title: t(`filters.${name}`),
+      options,
+      value,
+      onChoose: (chosen) => changeFilters({ [name]: chosen }),
+    });
+  const sorts = ['elevation', 'name', 'distance'].map((value) => ({
+    value,
+    label: t(`sort.${value}`),
+    whyNot: value === 'distance' && !mayLocate && t('sort.needs_location'),
+  }));
+
+  return (
+    <ChipRow>
+      {Object.entries(optionsByFilter(wording)).map(([name, options]) => {
+        const active = options.find(({ value }) => value === filters[name]);
+        const look = active
+          ? {
+              active: true,
+              label: active.label,
+              'aria-label': t('filters.clear', { filter: active.label }),
+              icon: faXmark,
+              onPress: () => changeFilters({ [name]: null }),
+            }
+          : { label: t(`filters.${name}`), icon: faChevronDown, onPress: choose(name, options) };
+        return <Chip key={name} testID={`filter-${name}`} {...look} />;
+      })}
+      <Chip
+        testID="sort"
+        label={t(`sort.${sort}`)}
+        aria-label={`${t('filters.sort')}: ${t(`sort.${sort}`)}`}
+        icon={faArrowDownWideShort}
+        onPress={choose('sort', sorts, sort)}
+      />
+    </ChipRow>
+  );
+});

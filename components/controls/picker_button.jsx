@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { surfaces } from '../theme';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+import { Words } from './words';
+
+/** A field whose value is chosen elsewhere. */
+export function PickerButton({ label, value, icon, ...rest }) {
+  return (
+    <Tappable aria-label={`${label}: ${value}`} style={styles.button} {...rest}>
+      <Words style={styles.value}>{value}</Words>
+      <Icon shape={icon} size={18} colour="navy" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { ...surfaces.field, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
+  value: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+// Importing react-native-maps crashes a page, and a browser never chooses this renderer.
+export const GoogleMap = null;

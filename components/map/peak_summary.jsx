@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useClimbed } from '../../state/diary_hooks';
+import { useFix, useFixIsLive } from '../../state/position_hooks';
+import { useWording } from '../../state/use_wording';
+import { ClimbedMark } from '../cards/climbed_mark';
+import { DifficultyBadge } from '../cards/difficulty_badge';
+import { NoticeCard } from '../cards/notice_card';
+import { Button } from '../controls/button';
+import { ButtonRow } from '../controls/button_row';
+import { LogButton } from '../controls/log_button';
+import { Words } from '../controls/words';
+import { SheetScroll } from '../sheets/sheet';
+
+export function PeakSummary({ peak, pin, onMeasureFrom }) {
+  const { t, own, metres, way } = useWording();
+  const navigation = useNavigation();
+  const fix = useFix();
+  const isLive = useFixIsLive();
+  const origin = pin && pin !== peak ? pin : fix;
+  const from = origin !== fix ? (pin.id ? 'peak' : 'pin') : isLive ? 'you' : 'last_fix';
+  const caution = own(peak, 'access');
+
+  return (
+    <SheetScroll testID="peak-summary" contentStyle={styles.summary}>
+      <View style={styles.facts}>
+        <Words kind="strong">{metres(peak.elevation_m)}</Words>
+        <DifficultyBadge difficulty={peak.difficulty} />
+        {useClimbed().has(peak.id) && <ClimbedMark />}
+        {origin && (
+          <Words kind="small">{t(`map.way_from_${from}`, { ...way(origin, peak), peak: own(origin, 'name') })}</Words>
+        )}
+      </View>
+      {caution && <NoticeCard tone="caution" text={caution} />}
+      <ButtonRow>
+        <LogButton peakId={peak.id} />
+        <Button
+          testID="peak-details"
+          kind="outline"
+          label={t('map.details')}
+          onPress={() => navigation.navigate('Peak', { id: peak.id })}
+        />
+        <Button testID="peaks-near" kind="outline" label={t('map.peaks_near')} onPress={() => onMeasureFrom(peak)} />
+      </ButtonRow>
+    </SheetScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingBottom: 12 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 4 },
+});

@@ -1,0 +1,57 @@
+import outline from '../../assets/map/outline.json';
+import towns from '../../assets/map/towns.json';
+import { hasNamesake } from '../../rules/catalogue.js';
+import { placeLabels } from '../../rules/map_labels.js';
+import { MARKER_ART } from './marker_art.js';
+
+const COUNTRIES = outline.features
+  .filter(({ properties }) => properties.kind === 'label')
+  .map(({ properties, geometry }) => ({ ...properties, lon: geometry.coordinates[0], lat: geometry.coordinates[1] }));
+
+// Below this zoom a small town's name would only crowd out the view of the peaks.
+const EVERY_TOWN_ZOOM = 7.8;
+const LARGE_TOWN = 60000;
+
+/** What both renderers draw: `{ id, lat, lon, art, name, isPeak }` for each marker. */
+export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName, metres }) {
+  const spots = [
+    me && { id: 'me', art: 'me', lat: me.lat, lon: me.lon, name: t('map.you') },
+    pin && { id: 'pin', art: 'pin', lat: pin.lat, lon: pin.lon, name: t('map.pin') },
+  ];
+  return [
+    ...peaks.map((peak) => {
+      const status = climbed.has(peak.id) ? 'climbed' : 'unclimbed';
+      return {
+        id: peak.id,
+        lat: peak.lat,
+        lon: peak.lon,
+        art: peak.id === selectedId ? `${status}_selected` : status,
+        name: `${fullName(peak)}, ${metres(peak.elevation_m)}, ${t(`peak.${status}`)}`,
+        isPeak: true,
+      };
+    }),
+    ...spots.filter(Boolean),
+  ];
+}
+
+/** The names that fit in this view: the selected peak's first, then the higher peaks', then the larger towns'. */
+export function labelsOf({ peaks, markers, selectedId, camera, size, withTowns }, { own, fullName }) {
+  const place = (kind, radius) => (spot) => ({
+    id: `${kind}-${spot.id ?? spot.name_en}`,
+    kind,
+    lat: spot.lat,
+    lon: spot.lon,
+    text: hasNamesake(spot) ? fullName(spot) : own(spot, 'name'),
+    radius,
+  });
+  const marked = markers
+    .map((marker, index) => ({
+      ...place('peak', MARKER_ART[marker.art].radius)(peaks[index] ?? marker),
+      isMarker: true,
+      first: marker.id === selectedId,
+    }))
+    .sort((a, b) => b.first - a.first);
+  const shownTowns = towns.filter((town) => camera.zoom >= EVERY_TOWN_ZOOM || town.population >= LARGE_TOWN);
+  const geography = withTowns ? [...shownTowns.map(place('town', 3)), ...COUNTRIES.map(place('country', 0))] : [];
+  return placeLabels([...marked, ...geography], camera, size);
+}

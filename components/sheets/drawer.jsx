@@ -1,0 +1,71 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '../controls/words';
+import { CLIP, colours, GUTTER, surfaces, TOUCH } from '../theme';
+
+const MOTION = { duration: 220 };
+
+// The library takes a component, not an element, for the part that drags; the context gives it the current header.
+const HeaderContext = createContext(null);
+
+const Handle = () => useContext(HeaderContext);
+
+const Paper = ({ style }) => <View style={[style, styles.paper]} />;
+
+/** The white sheet that slides up. It is dragged by its header, which leaves the content free to scroll. */
+export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
+  const header = (
+    <View
+      style={styles.handle}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && onHeaderHeight(layout.height)}
+    >
+      <View style={styles.grip} />
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Words role="heading" aria-level={2} kind="title" numberOfLines={2}>
+            {title}
+          </Words>
+          {line && (
+            <Words kind="small" colour="muted" numberOfLines={2}>
+              {line}
+            </Words>
+          )}
+        </View>
+        {after}
+      </View>
+    </View>
+  );
+  return (
+    <HeaderContext value={header}>
+      <BottomSheet
+        // The library's own role and label would hide the content from screen readers, behind an English name.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        containerStyle={styles.container}
+        animationConfigs={MOTION}
+        backgroundComponent={Paper}
+        handleComponent={Handle}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        {...rest}
+      />
+    </HeaderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: CLIP },
+  paper: {
+    ...surfaces.floating,
+    backgroundColor: colours.white,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    pointerEvents: 'none',
+  },
+  handle: { paddingTop: 8, paddingBottom: 4 },
+  grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colours.rock },
+  header: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+  titles: { flex: 1 },
+});

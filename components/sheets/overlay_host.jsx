@@ -1,0 +1,32 @@
+import { closeOverlays, useOverlays } from '../../state/overlays';
+import { CrashGuard } from '../layout/crash_guard';
+import { Underlay } from '../layout/underlay';
+import { ClimbSheet } from './climb_sheet';
+import { DeleteAccountDialog } from './delete_account_dialog';
+import { ConfirmDialog } from './dialog';
+import { OptionsSheet } from './options_sheet';
+import { UnlockSheet } from './unlock_sheet';
+
+const KINDS = {
+  climb: ClimbSheet,
+  unlock: UnlockSheet,
+  options: OptionsSheet,
+  confirm: ConfirmDialog,
+  deleteAccount: DeleteAccountDialog,
+};
+
+function render({ kind, key, props }) {
+  const Overlay = KINDS[kind];
+  return <Overlay key={key} {...props} />;
+}
+
+export function OverlayHost() {
+  const sheet = useOverlays((overlays) => overlays.sheet);
+  const dialog = useOverlays((overlays) => overlays.dialog);
+  return (
+    <CrashGuard onLeave={closeOverlays}>
+      {sheet && <Underlay covered={Boolean(dialog)}>{render(sheet)}</Underlay>}
+      {dialog && render(dialog)}
+    </CrashGuard>
+  );
+}

@@ -1,0 +1,80 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { BottomSheetView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWording } from '../../state/use_wording';
+import { IconButton } from '../controls/button';
+import { GUTTER } from '../theme';
+import { Drawer } from './drawer';
+import { Layer } from './layer';
+
+const TOP_GAP = 8;
+const CRAMPED_HEIGHT = 460;
+
+const CrampedContext = createContext(false);
+
+/** True in a sheet that has little height, as on a small phone with the keyboard up. */
+export const useIsCramped = () => useContext(CrampedContext);
+
+/** A modal sheet, as tall as its content or, if `tall`, as the screen allows. */
+export function Sheet({ title, tall, onClose, children }) {
+  const { t } = useWording();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [room, setRoom] = useState(window.height - insets.top - TOP_GAP);
+  const [headerHeight, setHeaderHeight] = useState(60);
+  // The second half of a double tap must not close a sheet that the first half opened.
+  const hasArrived = useRef(false);
+  const height = room - headerHeight;
+  const isCramped = room < CRAMPED_HEIGHT;
+
+  return (
+    <Layer label={title} onClose={onClose} onPressOutside={() => hasArrived.current && onClose()}>
+      <GestureHandlerRootView
+        testID="sheet-room"
+        style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        <Drawer
+          title={title}
+          after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onClose} />}
+          onHeaderHeight={setHeaderHeight}
+          enablePanDownToClose
+          onChange={() => (hasArrived.current = true)}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View
+              style={[tall ? { height } : { maxHeight: height }, { paddingBottom: isCramped ? 8 : insets.bottom + 12 }]}
+            >
+              <CrampedContext value={isCramped}>{children}</CrampedContext>
+            </View>
+          </BottomSheetView>
+        </Drawer>
+      </GestureHandlerRootView>
+    </Layer>
+  );
+}
+
+/** The part of a sheet that scrolls, and gives way when the sheet is short. */
+export function SheetScroll({ contentStyle, ...rest }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={[styles.content, contentStyle]}
+      {...rest}
+    />
+  );
+}
+
+export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
+
+const styles = StyleSheet.create({
+  room: { flex: 1, pointerEvents: 'box-none' },
+  scroll: { flexGrow: 1, flexShrink: 1 },
+  content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
+});

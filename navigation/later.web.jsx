@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { colours } from '../components/theme';
+import { useWording } from '../state/use_wording';
+
+const RETRY_MS = 2000;
+
+// Not React.lazy, which holds its fallback on screen for 300 ms even when the code has already arrived.
+const useParts = create(() => ({}));
+let requested = false;
+
+function fetchParts() {
+  import('./later_parts').then(
+    (parts) => useParts.setState({ ...parts }),
+    () => setTimeout(fetchParts, RETRY_MS),
+  );
+}
+
+/** A component that stands for one of the later parts. The first to be shown fetches them all. */
+export function later(name, { quiet } = {}) {
+  return function LaterPart(props) {
+    const { t } = useWording();
+    const Part = useParts((parts) => parts[name]);
+    useEffect(() => {
+      if (!requested) fetchParts();
+      requested = true;
+    }, []);
+    if (Part) return <Part {...props} />;
+    return quiet ? null : (
+      <ActivityIndicator aria-label={t('common.loading')} color={colours.teal} style={styles.waiting} />
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { Toast } from '../components/layout/toast';
+import { Underlay } from '../components/layout/underlay';
+import { colours, fonts } from '../components/theme';
+import { announceLanguage } from '../device/language';
+import { findPeak } from '../rules/catalogue.js';
+import { WelcomeScreen } from '../screens/welcome';
+import { useSession } from '../state/diary_hooks';
+import { useOverlays } from '../state/overlays';
+import { useSettings } from '../state/settings';
+import { useWording } from '../state/use_wording';
+import { backArrow } from './back_arrow';
+import { guardedScreen } from './guarded_screen';
+import { later } from './later';
+import { links } from './links';
+import { Tabs } from './tabs';
+
+// On by default on phones. In a browser it takes the tabs that are not in view out of the page's layout and tab order.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const PeakPage = later('PeakPage');
+const AchievementsList = later('AchievementsList');
+const SharePage = later('SharePage');
+const OverlayHost = later('OverlayHost', { quiet: true });
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.navy,
+    background: colours.ground,
+    text: colours.ink,
+    border: colours.rule,
+  },
+};
+const HEADER = {
+  headerLeft: backArrow,
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: { fontFamily: fonts.bold, fontSize: 20, fontWeight: 'normal' },
+};
+
+function Screens() {
+  const { t, own } = useWording();
+  const isSignedIn = Boolean(useSession());
+  const isGuest = useSettings((settings) => settings.guest);
+  const bare = { headerShown: false, title: t('app.name') };
+  const peakTitle = ({ route }) => ({ title: own(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
+
+  return (
+    <Stack.Navigator screenOptions={HEADER} screenLayout={guardedScreen}>
+      {isSignedIn || isGuest ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} options={bare} />
+          <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
+          <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
+          <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
+          {!isSignedIn && <Stack.Screen name="SignIn" component={WelcomeScreen} options={bare} />}
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} options={bare} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+function UnderOverlays({ children }) {
+  return <Underlay covered={useOverlays(({ sheet, dialog }) => Boolean(sheet || dialog))}>{children}</Underlay>;
+}
+
+export function RootStack() {
+  const language = useSettings((settings) => settings.language);
+  useEffect(() => announceLanguage(language), [language]);
+  return (
+    <>
+      <UnderOverlays>
+        <NavigationContainer theme={THEME} linking={links}>
+          <Screens />
+        </NavigationContainer>
+      </UnderOverlays>
+      <OverlayHost />
+      <Toast />
+    </>
+  );
+}

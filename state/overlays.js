@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+/** What lies over the screens. A sheet or dialog is `{ kind, props, key }`; a toast is `{ text, key }`. */
+export const useOverlays = create(() => ({ sheet: null, dialog: null, toast: null }));
+
+let lastKey = 0;
+const show = (layer, content) => useOverlays.setState({ [layer]: { ...content, key: ++lastKey } });
+
+export const openSheet = (kind, props) => show('sheet', { kind, props });
+export const openDialog = (kind, props) => show('dialog', { kind, props });
+export const showToast = (text) => show('toast', { text });
+
+export const closeDialog = () => useOverlays.setState({ dialog: null });
+export const closeOverlays = () => useOverlays.setState({ sheet: null, dialog: null });
+export const hideToast = () => useOverlays.setState({ toast: null });

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { test } from 'node:test';
+
+function introspect(GOOGLE_MAPS_API_KEY) {
+  const command = ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'];
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', GOOGLE_MAPS_API_KEY };
+  const config = JSON.parse(execFileSync(process.execPath, command, { env, encoding: 'utf8' }));
+  return { config, ...config._internal.modResults };
+}
+
+const { config, android, ios } = introspect('');
+
+test('the app asks only for the permissions that it uses', () => {
+  const asked = android.manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  assert.deepEqual(asked.map(({ $ }) => $['android:name'].split('.').at(-1)).sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+  ]);
+  assert.deepEqual(
+    Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
+    ['NSLocationWhenInUseUsageDescription'],
+  );
+});
+
+test('it has its ids, its pictures, and the location prompt in both languages', () => {
+  assert.deepEqual([config.ios.bundleIdentifier, config.android.package], Array(2).fill('app.mountainpeaktracker'));
+  const splash = config.plugins.find(([name]) => name === 'expo-splash-screen')[1].image;
+  assert.ok([config.icon, config.android.adaptiveIcon.foregroundImage, splash].every(existsSync));
+  assert.match(config.locales.en.ios.NSLocationWhenInUseUsageDescription, /^Your position/);
+  assert.match(config.locales.bg.ios.NSLocationWhenInUseUsageDescription, /^По местоположението/);
+});
+
+test('Android’s storage has room for a whole diary', () => {
+  assert.equal(android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value, '512');
+});
+
+test('the Maps key reaches both platforms, and the app knows whether it has one', () => {
+  const keyed = introspect('test-key');
+  assert.deepEqual([config.extra.hasGoogleMapsKey, keyed.config.extra.hasGoogleMapsKey], [false, true]);
+  assert.equal(keyed.ios.infoPlist.GMSApiKey, 'test-key');
+  assert.match(JSON.stringify(keyed.android.manifest), /geo\.API_KEY","android:value":"test-key"/);
+});

@@ -1,0 +1,101 @@
+import { launchChromium } from '../../scripts/chromium.js';
+import { newEmail } from './samples.js';
+import { startServer } from './server_process.js';
+
+const geolocationOf = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitude: lon, accuracy });
+
+/** One tab of the app, driven as a hiker would. It keeps every console complaint and every request to another host. */
+async function openTab(context, server, path = '/') {
+  const page = await context.newPage();
+  page.setDefaultTimeout(15000);
+  const complaints = [];
+  page.on('pageerror', (error) => complaints.push(error.stack));
+  page.on('console', (message) => {
+    // Chromium itself reports each request that fails or is refused, which tests cause on purpose.
+    const isComplaint =
+      ['error', 'warning'].includes(message.type()) && !/^Failed to load resource/.test(message.text());
+    if (isComplaint) complaints.push(message.text());
+  });
+  page.on('request', (request) => {
+    if (/^http/.test(request.url()) && !request.url().startsWith(server.url))
+      complaints.push(`Left for ${request.url()}`);
+  });
+
+  const find = (testId) => page.getByTestId(testId).filter({ visible: true });
+  const text = (words) => page.getByText(words).filter({ visible: true }).first();
+  const tap = (testId) => find(testId).first().click();
+
+  const tab = {
+    page,
+    context,
+    complaints,
+    find,
+    text,
+    tap,
+    sees: (words) => text(words).waitFor(),
+    count: (expected) =>
+      find('progress-count')
+        .filter({ hasText: new RegExp(`^${expected}/39$`) })
+        .waitFor(),
+    moveTo: (place) => context.setGeolocation(geolocationOf(place)),
+
+    async signIn(email = newEmail()) {
+      await find('email-input').fill(email);
+      await tap('send-code');
+      await find('code-input').waitFor();
+      await find('code-input').fill(server.mailbox.codeFor(email));
+      await find('email-input').waitFor({ state: 'detached' });
+      await find('restoring').waitFor({ state: 'detached' });
+      return email;
+    },
+
+    async pickPeak(peakId) {
+      await tap(`climb-peak-${peakId}`);
+      await find('climb-notes').waitFor();
+    },
+
+    /** Logs from Home or the diary, and closes the unlock sheet if one opens. */
+    async log(peakId, { day, notes } = {}) {
+      await tap('log-climb');
+      await tab.pickPeak(peakId);
+      if (day) await find('climb-date').fill(day);
+      if (notes) await find('climb-notes').fill(notes);
+      await tab.save();
+    },
+
+    async save() {
+      await tap('climb-save');
+      await find('climb-save').waitFor({ state: 'detached' });
+      if (await page.getByTestId('unlock-close').count()) await tap('unlock-close');
+    },
+  };
+  await page.goto(server.url + path);
+  return tab;
+}
+
+/** The real server with the browser build, and Chromium. Each `openPhone` is a browser profile of its own. */
+export async function startBrowserWorld() {
+  const [server, browser] = await Promise.all([startServer(), launchChromium()]);
+  return {
+    server,
+    browser,
+    openTab: (context, path) => openTab(context, server, path),
+
+    async openPhone({ width = 390, height = 800, position, path, prepare, ...options } = {}) {
+      const context = await browser.newContext({
+        viewport: { width, height },
+        locale: 'en-GB',
+        timezoneId: 'Europe/Sofia',
+        ...(position && { permissions: ['geolocation'], geolocation: geolocationOf(position) }),
+        ...options,
+      });
+      await prepare?.(context);
+      return openTab(context, server, path);
+    },
+
+    async stop() {
+      await browser.close();
+      await server.stop();
+    },
+  };
+}
