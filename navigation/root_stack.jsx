@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { Toast } from '../components/layout/toast';
 import { Underlay } from '../components/layout/underlay';
 import { colours, fonts } from '../components/theme';
@@ -17,9 +16,6 @@ import { guardedScreen } from './guarded_screen';
 import { later } from './later';
 import { links } from './links';
 import { Tabs } from './tabs';
-
-// On by default on phones. In a browser it takes the tabs that are not in view out of the page's layout and tab order.
-enableScreens();
 
 const Stack = createNativeStackNavigator();
 const PeakPage = later('PeakPage');

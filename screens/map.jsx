@@ -19,7 +19,7 @@ function askOnce() {
   if (useSettings.getState().location_permission === 'unknown') position.ask();
 }
 
-function MeasuredMap({ size, route, navigation }) {
+function MeasuredMap({ size, isHidden, route, navigation }) {
   const sheet = useSheetStops(size);
   const { renderer, toggle } = useRenderer();
   const plan = useMapPlan({ sheet, renderer });
@@ -51,18 +51,19 @@ function MeasuredMap({ size, route, navigation }) {
         />
         <MapControls plan={plan} renderer={renderer} onSwitch={toggle} />
       </View>
-      <MapSheet plan={plan} sheet={sheet} />
+      {/* Once it has measured itself as nothing, the sheet never finds its place again. */}
+      {!isHidden && <MapSheet plan={plan} sheet={sheet} />}
     </>
   );
 }
 
 export function MapScreen(props) {
-  const [size, onLayout] = useSize();
+  const [size, onLayout, isHidden] = useSize();
   usePositionWatch();
   useFocusEffect(useCallback(() => askOnce(), []));
   return (
     <GestureHandlerRootView testID="map-screen" onLayout={onLayout} style={styles.screen}>
-      {size && <MeasuredMap size={size} {...props} />}
+      {size && <MeasuredMap size={size} isHidden={isHidden} {...props} />}
     </GestureHandlerRootView>
   );
 }

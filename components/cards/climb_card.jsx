@@ -20,7 +20,7 @@ const SYNC_MARKS = {
 
 /** `underYear`: a heading above gives the year. `underPeak`: the page already names the peak. */
 export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, testID }) {
-  const { t, own, day, fullName, language } = useWording();
+  const { t, own, day, language } = useWording();
   const peak = findPeak(climb.peak_id);
   const mountain = !underPeak && mountainOf(peak, language);
   const firstLine = climb.notes.split(/\r|\n/, 1)[0].slice(0, 200);
@@ -31,12 +31,7 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
     t('sync.refused', { reason: t(`problems.${climb.refusal}`, { defaultValue: t('problems.other') }) });
 
   return (
-    <Tappable
-      testID={testID}
-      aria-label={[fullName(peak), day(climb.climbed_on), firstLine, state, reason].filter(Boolean).join(', ')}
-      onPress={() => openSheet('climb', { climbId: climb.id })}
-      style={styles.card}
-    >
+    <Tappable testID={testID} onPress={() => openSheet('climb', { climbId: climb.id })} style={styles.card}>
       <CalendarChip day={climb.climbed_on} withYear={!underYear && !underPeak} />
       <View style={styles.entry}>
         <Words kind="name">

@@ -1,13 +1,14 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
+import { Icon } from '../controls/icon';
 import { Words } from '../controls/words';
-import { StatusMark } from '../pictures/status_mark';
 
 export function ClimbedMark() {
   const { t } = useWording();
   return (
     <View style={styles.mark}>
-      <StatusMark climbed />
+      <Icon shape={faCircleCheck} size={24} colour="green" />
       <Words kind="strong" colour="greenInk">
         {t('peak.climbed')}
       </Words>

@@ -10,18 +10,12 @@ import { colours, surfaces } from '../theme';
 import { DifficultyBadge } from './difficulty_badge';
 
 export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID }) {
-  const { t, own, metres, whereabouts } = useWording();
+  const { own, metres, whereabouts } = useWording();
   const navigation = useNavigation();
   const [name, place, height] = [own(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
-  const spoken = [name, place, height, t(`difficulty.${peak.difficulty}`), distance, climbed && t('peak.climbed')];
 
   return (
-    <Tappable
-      testID={testID}
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Peak', { id: peak.id })}
-      style={styles.card}
-    >
+    <Tappable testID={testID} onPress={() => navigation.navigate('Peak', { id: peak.id })} style={styles.card}>
       <View style={styles.picture}>
         <MountainPicture peak={peak} climbed={climbed} />
         <Words kind="tinyStrong" colour="navy" style={styles.number}>

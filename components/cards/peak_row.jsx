@@ -9,19 +9,13 @@ import { colours } from '../theme';
 
 /** A peak in a sheet's list. With an `origin` it also tells how far the peak is, and which way. */
 export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
-  const { t, own, metres, way, language } = useWording();
+  const { own, metres, way, language } = useWording();
   const name = own(peak, 'name');
   const facts = [mountainOf(peak, language), metres(peak.elevation_m), note].filter(Boolean).join(' · ');
   const route = origin && way(origin, peak);
-  const spoken = [name, facts, route && `${route.distance} ${route.spoken}`, climbed && t('peak.climbed')];
 
   return (
-    <Tappable
-      testID={testID}
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onChoose(peak)}
-      style={styles.row}
-    >
+    <Tappable testID={testID} onPress={() => onChoose(peak)} style={styles.row}>
       <StatusMark climbed={climbed} />
       <View style={styles.names}>
         <Words kind="name">{name}</Words>

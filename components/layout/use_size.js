@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-/** A view's size (null until known) and its `onLayout`. A hidden tab measures as nothing, which is ignored. */
+/** A view's size (null until known), its `onLayout`, and whether a browser has hidden it. It keeps its size meanwhile. */
 export function useSize() {
   const [size, setSize] = useState(null);
+  const [isHidden, setIsHidden] = useState(false);
   function onLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
-    if (width > 0)
-      setSize((before) => (before?.width === width && before.height === height ? before : { width, height }));
+    setIsHidden(width === 0);
+    if (width > 0 && (size?.width !== width || size.height !== height)) setSize({ width, height });
   }
-  return [size, onLayout];
+  return [size, onLayout, isHidden];
 }

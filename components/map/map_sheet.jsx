@@ -1,7 +1,7 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -47,6 +47,7 @@ function headingOf({ selected, pile, pin }, { t, own, whereabouts }) {
 export function MapSheet({ plan, sheet }) {
   const wording = useWording();
   const { t } = wording;
+  const navigation = useNavigation();
   const { selected, pile, pin } = plan;
   const { screenHeight, headerHeight } = sheet;
   const showsList = !selected && !pile;
@@ -76,7 +77,7 @@ export function MapSheet({ plan, sheet }) {
       onHeaderHeight={sheet.setHeaderHeight}
       snapPoints={sheet.stops}
       index={sheet.index}
-      onChange={(index) => index >= 0 && sheet.setIndex(index)}
+      onChange={(index) => index >= 0 && navigation.isFocused() && sheet.setIndex(index)}
       animatedPosition={top}
       animateOnMount={false}
       enableDynamicSizing={false}

@@ -15,11 +15,12 @@ export function SmallMap({ peak, label, onPress }) {
   const [size, onLayout] = useSize();
   const goal = useMemo(() => ({ lat: peak.lat, lon: peak.lon, zoom: ZOOM, serial: peak.number }), [peak]);
   return (
-    <Tappable testID="small-map" aria-label={label} onPress={onPress} style={styles.card}>
+    <View style={styles.card}>
       <View aria-hidden onLayout={onLayout} style={styles.picture}>
         {size && <PeakMap renderer={renderer} size={size} goal={goal} peaks={PEAKS} selectedId={peak.id} />}
       </View>
-    </Tappable>
+      <Tappable testID="small-map" aria-label={label} onPress={onPress} style={StyleSheet.absoluteFill} />
+    </View>
   );
 }
 

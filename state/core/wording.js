@@ -37,11 +37,8 @@ export function createWording(language) {
       return localDay(at) === today ? time : `${day(localDay(at))}, ${time}`;
     },
 
-    /** How far a peak is, and which way: short for the eye, in full for a screen reader. */
-    way(from, peak) {
-      const point = compassPoint(from, peak);
-      return { distance: km(distanceKm(from, peak)), point: t(`compass.${point}`), spoken: t(`compass_long.${point}`) };
-    },
+    /** How far a peak is, and which way. */
+    way: (from, peak) => ({ distance: km(distanceKm(from, peak)), point: t(`compass.${compassPoint(from, peak)}`) }),
 
     /** Tells apart the two peaks that share a name. */
     fullName(peak) {

@@ -5,10 +5,9 @@ import { startServer } from './server_process.js';
 const geolocationOf = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitude: lon, accuracy });
 
 /** One tab of the app, driven as a hiker would. It keeps every console complaint and every request to another host. */
-async function openTab(context, server, path = '/') {
+async function openTab({ server, complaints }, context, path = '/') {
   const page = await context.newPage();
   page.setDefaultTimeout(15000);
-  const complaints = [];
   page.on('pageerror', (error) => complaints.push(error.stack));
   page.on('console', (message) => {
     // Chromium itself reports each request that fails or is refused, which tests cause on purpose.
@@ -28,7 +27,6 @@ async function openTab(context, server, path = '/') {
   const tab = {
     page,
     context,
-    complaints,
     find,
     text,
     tap,
@@ -76,10 +74,12 @@ async function openTab(context, server, path = '/') {
 /** The real server with the browser build, and Chromium. Each `openPhone` is a browser profile of its own. */
 export async function startBrowserWorld() {
   const [server, browser] = await Promise.all([startServer(), launchChromium()]);
+  const complaints = [];
   return {
     server,
     browser,
-    openTab: (context, path) => openTab(context, server, path),
+    complaints,
+    openTab: (context, path) => openTab({ server, complaints }, context, path),
 
     async openPhone({ width = 390, height = 800, position, path, prepare, ...options } = {}) {
       const context = await browser.newContext({
@@ -90,7 +90,7 @@ export async function startBrowserWorld() {
         ...options,
       });
       await prepare?.(context);
-      return openTab(context, server, path);
+      return openTab({ server, complaints }, context, path);
     },
 
     async stop() {

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { browserTest } from '../support/browser_test.js';
+import { manyClimbs } from '../support/samples.js';
+
+async function centreOf(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+browserTest('checks 1, 2 and 12: a guest signs in from a peak, logs it, and keeps it over a reload', async (world) => {
+  const phone = await world.openPhone();
+  await phone.tap('continue-guest');
+  await phone.tap('peak-row-musala');
+  await phone.tap('log-climb');
+  await phone.find('sign-in-prompt').waitFor();
+  await phone.signIn();
+  await phone.tap('climb-save');
+  await phone.sees('First summit');
+  await phone.tap('unlock-close');
+  await phone.page.reload();
+  await phone.find('peak-climb').waitFor();
+  await phone.tap('back');
+  await phone.tap('tab-home');
+  await phone.count(1);
+});
+
+browserTest('checks 3 to 5 and case 2: dates are checked, and a climb is edited and deleted', async (world) => {
+  const phone = await world.openPhone();
+  await phone.signIn();
+  await phone.sees('No summits yet — pick your first peak.');
+  await phone.log('ruy', { day: '1968-08-15' });
+  await phone.log('ruy');
+  await phone.count(1);
+  await phone.tap('tab-diary');
+  await phone.tap('diary-row');
+  for (const [day, why] of [
+    ['2999-01-01', 'Date cannot be in the future'],
+    ['1899-12-31', 'Date cannot be before 1900'],
+    ['', 'Enter a full date'],
+  ]) {
+    await phone.find('climb-date').fill(day);
+    await phone.sees(why);
+    assert.equal(await phone.find('climb-save').isDisabled(), true);
+  }
+  await phone.tap('climb-yesterday');
+  await phone.find('climb-notes').fill('<b>Bold?</b> %{count}\nSecond line');
+  await phone.save();
+  assert.match(await phone.find('diary-row').first().innerText(), /<b>Bold\?<\/b> %\{count\}\n(Pending|Synced)/);
+  await phone.tap('diary-row');
+  await phone.tap('climb-delete');
+  await phone.tap('dialog-confirm');
+  await phone.sees('1 climb of 1 peak');
+});
+
+browserTest('cases 1 and 3: just past midnight in Sofia is 1 January there and in New York', async (world) => {
+  const at = (time) => (context) => context.clock.install({ time: new Date(time) });
+  const sofia = await world.openPhone({ prepare: at('2025-12-31T21:58:00Z') });
+  const email = await sofia.signIn();
+  await sofia.tap('log-climb');
+  await sofia.pickPeak('musala');
+  assert.equal(await sofia.find('climb-date').inputValue(), '2025-12-31');
+  await sofia.page.clock.fastForward('32:00');
+  await sofia.sees('1 January 2026');
+  await sofia.save();
+  await sofia.sees('Synced');
+
+  const newYork = await world.openPhone({ timezoneId: 'America/New_York', prepare: at('2025-12-31T22:40:00Z') });
+  await newYork.signIn(email);
+  for (const phone of [sofia, newYork]) {
+    await phone.tap('tab-diary');
+    await phone.find('diary-row').waitFor();
+    assert.match(await phone.find('diary-list').innerText(), /2026\s+JAN\s+1\s+Musala/);
+  }
+});
+
+browserTest('case 4: a double tap on Save makes one climb, and leaves the unlock sheet open', async (world) => {
+  const phone = await world.openPhone();
+  await phone.signIn();
+  await phone.tap('log-climb');
+  await phone.pickPeak('musala');
+  await phone.find('climb-save').dblclick();
+  await phone.tap('unlock-close');
+  assert.equal(await phone.find('latest-climb').count(), 1);
+});
+
+browserTest('case 5: notes survive a swipe, the Back button and a reload', async (world) => {
+  const phone = await world.openPhone();
+  const { page } = phone;
+  await phone.signIn();
+  await phone.tap('tab-peaks');
+  await phone.tap('peak-row-vihren');
+  await phone.tap('log-climb');
+  await phone.find('climb-notes').fill('Half a thought');
+
+  async function swipe() {
+    const [x, y] = await centreOf(page.getByRole('heading', { name: 'Log climb' }));
+    await page.mouse.down();
+    await page.mouse.move(x, y + 450, { steps: 10 });
+    await page.mouse.up();
+  }
+  for (const leave of [swipe, () => page.keyboard.press('Escape'), () => page.reload()]) {
+    await leave();
+    await page.getByTestId('climb-notes').waitFor({ state: 'detached' });
+    await phone.tap('log-climb');
+    assert.equal(await phone.find('climb-notes').inputValue(), 'Half a thought');
+  }
+  await page.goBack({ waitUntil: 'commit', timeout: 1000 }).catch(() => {});
+  await page.getByTestId('climb-notes').waitFor({ state: 'detached' });
+});
+
+browserTest(
+  'case 6: 600 long climbs load after a restart with no server, and the diary draws only some',
+  async (world) => {
+    const hiker = await world.server.signIn();
+    await hiker.putAll(manyClimbs(600, { notes: 'я'.repeat(2000) }));
+    const phone = await world.openPhone();
+    await phone.signIn(hiker.email);
+    await phone.context.route(/\/(climbs|achievements)/, (route) => route.abort());
+    await phone.page.reload();
+    await phone.tap('tab-diary');
+    await phone.sees('600 climbs of 30 peaks');
+    assert.ok((await phone.find('diary-row').count()) < 100);
+  },
+);
+
+browserTest('case 7: with storage really full, Save says so and keeps the form', async (world) => {
+  const phone = await world.openPhone();
+  await phone.signIn();
+  await phone.page.evaluate(() => {
+    for (let [size, filler] = [2 ** 23, '']; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size));
+        filler += 'x'.repeat(size);
+      } catch {}
+    }
+  });
+  await phone.tap('log-climb');
+  await phone.pickPeak('musala');
+  await phone.find('climb-notes').fill('Precious');
+  await phone.tap('climb-save');
+  await phone.sees('Could not save');
+  await phone.page.evaluate(() => localStorage.removeItem('filler'));
+  await phone.save();
+  await phone.sees('Precious');
+});
+
+browserTest(
+  'case 8: with 15 lines of notes and a keyboard’s worth of screen gone, the caret and Save are in view',
+  async (world) => {
+    const phone = await world.openPhone({ width: 320, height: 568, locale: 'bg-BG' });
+    await phone.signIn();
+    await phone.tap('log-climb');
+    await phone.pickPeak('musala');
+    await phone.tap('climb-notes');
+    await phone.page.setViewportSize({ width: 320, height: 310 });
+    await phone.page.keyboard.type('Ред\n'.repeat(15));
+    await phone.page.waitForFunction(() =>
+      ['climb-notes', 'climb-save'].every((id) => {
+        const element = document.querySelector(`[data-testid=${id}]`);
+        const { left, bottom } = element.getBoundingClientRect();
+        return element.contains(document.elementFromPoint(left + 20, bottom - 4));
+      }),
+    );
+    assert.ok(
+      await phone
+        .find('climb-notes')
+        .evaluate((notes) => notes.scrollHeight - notes.scrollTop - notes.clientHeight < 20),
+    );
+  },
+);
+
+browserTest('cases 9 and 10: search works in the list and in the picker', async (world) => {
+  const phone = await world.openPhone();
+  await phone.signIn();
+  await phone.tap('tab-peaks');
+  await phone.find('peak-row-golyamo-gradishte').waitFor();
+  assert.equal(await phone.find(/^peak-row-/).count(), 39);
+  await phone.find('peak-search').fill('големи връх');
+  assert.match(
+    (await phone.find(/^peak-row-/).allInnerTexts()).join(),
+    /^19\sGolemi Vrah\sErulska[^,]*,28\sGolemi Vrah\sEzdimirska/,
+  );
+  await phone.tap('tab-home');
+  await phone.tap('log-climb');
+  await phone.find('climb-peak-search').fill('Кадийца');
+  await phone.page.keyboard.press('Enter');
+  await phone.sees('Ogreyak (Vlahina)');
+});

@@ -1,0 +1,225 @@
+import assert from 'node:assert/strict';
+import { findPeak, PEAKS } from '../../rules/catalogue.js';
+import { browserTest } from '../support/browser_test.js';
+import { referenceKm, referenceOrder } from '../support/reference_distance.js';
+import { SOFIA } from '../support/samples.js';
+
+async function guestOnMap(world, options) {
+  const phone = await world.openPhone(options);
+  await phone.tap('continue-guest');
+  await phone.tap('tab-map');
+  await phone.find('marker-musala').waitFor();
+  return phone;
+}
+
+/** Where a marker is, once the map has stopped moving. */
+async function markerPoint(phone, peakId) {
+  let [before, box] = [null, {}];
+  while (JSON.stringify(before) !== JSON.stringify(box)) {
+    await phone.page.waitForTimeout(200);
+    [before, box] = [box, await phone.find(`marker-${peakId}`).boundingBox()];
+  }
+  return [box.x + box.width / 2, box.y + box.height / 2];
+}
+
+const firstNear = (phone, name) =>
+  phone
+    .find(/^near-row-/)
+    .first()
+    .filter({ hasText: name })
+    .waitFor();
+const markerShows = (phone, peakId, art) =>
+  phone.page.locator(`[data-testid=marker-${peakId}][data-art=${art}]`).waitFor();
+
+browserTest(
+  'check 8 and case 14: denied, Bulgaria and a banner; granted later, distances without a reload',
+  async (world) => {
+    const phone = await guestOnMap(world, { permissions: [] });
+    await phone.sees('Location off — distances hidden');
+    assert.doesNotMatch(await phone.page.innerText('body'), /\d km/);
+    const countryView = await markerPoint(phone, 'botev');
+    await phone.tap('near-row-musala');
+    await markerPoint(phone, 'botev');
+    await phone.page.reload();
+    assert.deepEqual(await markerPoint(phone, 'botev'), countryView);
+    await phone.tap('tab-peaks');
+    await phone.tap('sort');
+    assert.equal(await phone.find('option-distance').isDisabled(), true);
+    await phone.tap('sheet-close');
+    await phone.tap('tab-map');
+    await phone.moveTo(SOFIA);
+    await phone.context.grantPermissions(['geolocation']);
+    await firstNear(phone, 'Dupevitsa');
+  },
+);
+
+browserTest(
+  'check 9: Near me matches an independent haversine, follows the hiker, and sends the position nowhere',
+  async (world) => {
+    const sent = [];
+    const prepare = (context) => context.on('request', (request) => sent.push(request.url(), request.postData()));
+    const phone = await world.openPhone({ position: SOFIA, prepare });
+    await phone.signIn();
+    await phone.tap('tab-map');
+    await firstNear(phone, 'Dupevitsa');
+    const rows = await phone
+      .find(/^near-row-/)
+      .evaluateAll((all) => all.map((row) => [row.dataset.testid, /[\d.]+ km/.exec(row.innerText)[0]]));
+    assert.deepEqual(
+      rows,
+      referenceOrder(PEAKS, SOFIA).map((peak) => [`near-row-${peak.id}`, `${referenceKm(SOFIA, peak).toFixed(1)} km`]),
+    );
+    await phone.moveTo(findPeak('ruen'));
+    await firstNear(phone, 'Ruen');
+    await phone.tap('log-summit');
+    await phone.save();
+    await markerShows(phone, 'ruen', 'climbed');
+    assert.doesNotMatch(sent.join(), /42\.(69|15)|23\.32|22\.51/);
+  },
+);
+
+browserTest(
+  'case 11: a position that never comes blocks nothing, is asked for once, and ends in Retry',
+  async (world) => {
+    const prepare = (context) =>
+      context.addInitScript(() => {
+        window.requests = 0;
+        navigator.geolocation.watchPosition = navigator.geolocation.getCurrentPosition = () => ++window.requests;
+      });
+    const phone = await world.openPhone({ position: SOFIA, prepare });
+    await phone.signIn();
+    await phone.tap('tab-map');
+    await phone.sees('Finding your position');
+    assert.equal(await phone.find(/^marker-/).count(), 39);
+    await phone.find('location-ask').waitFor();
+    assert.equal(await phone.page.evaluate(() => window.requests), 1);
+  },
+);
+
+browserTest('case 12: Musala turns green, then grey, among 39 markers', async (world) => {
+  const phone = await world.openPhone();
+  await phone.signIn();
+  await phone.tap('tab-map');
+  await phone.tap('near-row-musala');
+  await phone.tap('peak-details');
+  await phone.tap('log-climb');
+  await phone.save();
+  await phone.tap('back');
+  await markerShows(phone, 'musala', 'climbed_selected');
+  await phone.tap('peak-details');
+  await phone.tap('peak-climb');
+  await phone.tap('climb-delete');
+  await phone.tap('dialog-confirm');
+  await phone.tap('open-on-map');
+  await markerShows(phone, 'musala', 'unclimbed_selected');
+  assert.equal(await phone.page.getByTestId(/^marker-/).count(), 39);
+});
+
+browserTest('case 13: either of an overlapping pair is two taps away, by the list or by its marker', async (world) => {
+  const phone = await guestOnMap(world);
+  for (const [peakId, way] of [
+    ['strazha', 'pile-row'],
+    ['lyubash', 'pile-row'],
+    ['lyubash', 'marker'],
+  ]) {
+    await phone.tap('fit-all');
+    await phone.page.mouse.click(...(await markerPoint(phone, 'strazha')));
+    await phone.sees('Which peak?');
+    await markerPoint(phone, peakId);
+    await phone.tap(`${way}-${peakId}`);
+    await markerShows(phone, peakId, 'unclimbed_selected');
+    const [, y] = await markerPoint(phone, peakId);
+    assert.ok(
+      y > 60 && y < (await phone.find('summary-close').boundingBox()).y - 40,
+      'clear of the chips and the sheet',
+    );
+  }
+});
+
+browserTest('holding the map measures from there, and one tap returns to me', async (world) => {
+  const phone = await guestOnMap(world, { position: SOFIA });
+  await phone.tap('map-unclimbed');
+  await phone.page.mouse.click(...(await markerPoint(phone, 'ruy')), { delay: 700 });
+  await phone.sees('Distances are from your pin.');
+  await firstNear(phone, 'Ruy');
+  await phone.tap('back-to-me');
+  await firstNear(phone, 'Dupevitsa');
+});
+
+browserTest('the sheet drags down for more map, and a chosen peak brings it back', async (world) => {
+  const phone = await guestOnMap(world);
+  const sheetTop = async () =>
+    (await markerPoint(phone, 'botev')) && (await phone.find(/^(sheet-toggle|summary-close)$/).boundingBox()).y;
+  const resting = await sheetTop();
+  await phone.page.mouse.move(150, resting + 10);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(150, resting + 290, { steps: 10 });
+  await phone.page.mouse.up();
+  assert.ok((await sheetTop()) > resting + 200);
+  await phone.tap('marker-vishegrad');
+  assert.equal(Math.round(await sheetTop()), Math.round(resting));
+  const [x, y] = await markerPoint(phone, 'vishegrad');
+  assert.ok(Math.abs(x - 195) < 5 && Math.abs(y - resting / 2) < 20, 'in the middle of what is left of the map');
+});
+
+browserTest('the last view comes back, and from abroad the list still measures from the hiker', async (world) => {
+  const london = { lat: 51.5, lon: -0.12 };
+  const phone = await guestOnMap(world, { position: london });
+  await firstNear(phone, referenceOrder(PEAKS, london)[0].name_en);
+  await phone.tap('near-row-ruy');
+  const before = await markerPoint(phone, 'ruy');
+  await phone.page.reload();
+  const after = await markerPoint(phone, 'ruy');
+  assert.ok(Math.hypot(after[0] - before[0], after[1] - before[1]) < 3);
+  await phone.tap('my-location');
+  await phone.sees('You are beyond this map');
+  const [x] = await markerPoint(phone, 'golyamo-gradishte');
+  assert.ok(x < 390);
+});
+
+for (const locale of ['en-GB', 'bg-BG']) {
+  browserTest(`with the connection off the map opens whole, and no names overlap (${locale})`, async (world) => {
+    const phone = await world.openPhone({ locale, position: SOFIA });
+    await phone.tap('continue-guest');
+    await phone.find('peak-search').waitFor();
+    await phone.page.waitForLoadState('networkidle');
+    await phone.context.setOffline(true);
+    await phone.tap('tab-map');
+    await phone.page.waitForFunction(() => document.querySelector('.leaflet-image-layer')?.naturalWidth > 0);
+
+    for (const step of ['fit-all', 'near-row-lyubash', 'peaks-near']) {
+      await phone.tap(step);
+      await markerPoint(phone, 'lyubash');
+      const names = await phone.page
+        .locator('.map-label span')
+        .filter({ visible: true })
+        .evaluateAll((spans) =>
+          spans.map((span) => ({
+            ...span.getBoundingClientRect().toJSON(),
+            text: span.textContent,
+            spills: span.scrollWidth > span.clientWidth,
+          })),
+        );
+      assert.ok(names.length > 10);
+      const collide = (a, b) =>
+        a !== b && a.left + 1 < b.right && b.left + 1 < a.right && a.top + 1 < b.bottom && b.top + 1 < a.bottom;
+      assert.deepEqual(
+        names.filter((name) => name.spills || names.some((other) => collide(name, other))).map(({ text }) => text),
+        [],
+      );
+    }
+  });
+}
+
+browserTest('a peak’s small map lets the page scroll', async (world) => {
+  const phone = await guestOnMap(world, { height: 600 });
+  await phone.page.goto(`${world.server.url}/peaks/ruy`);
+  await phone.find('small-map').hover();
+  await phone.page.mouse.wheel(0, 300);
+  await phone.page.waitForFunction(
+    () => document.querySelector('[data-testid=small-map]').getBoundingClientRect().top < 0,
+  );
+  await phone.page.evaluate(() => void (window.open = (url) => (window.opened = url)));
+  await phone.tap('directions');
+  assert.match(await phone.page.evaluate(() => window.opened), /destination=42\.8629,22\.5757$/);
+});

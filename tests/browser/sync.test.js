@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { browserTest } from '../support/browser_test.js';
+import { manyClimbs } from '../support/samples.js';
+
+browserTest('check 7: a climb logged offline is pending, then synced, then on a second phone', async (world) => {
+  const first = await world.openPhone();
+  const email = await first.signIn();
+  await first.tap('tab-diary');
+  await first.sees('Your diary is empty.');
+  await first.context.setOffline(true);
+  await first.log('botev', { notes: 'No signal' });
+  assert.match(await first.find('diary-row').innerText(), /Pending/);
+  await first.context.setOffline(false);
+  await first.find('diary-row').getByText('Synced').waitFor();
+
+  const second = await world.openPhone();
+  await second.signIn(email);
+  await second.count(1);
+  await second.sees('No signal');
+  assert.equal(await second.find('unlock-close').count(), 0);
+});
+
+browserTest('a new phone says that it is restoring, not 0/39', async (world) => {
+  const hiker = await world.server.signIn();
+  await hiker.putAll(manyClimbs(5));
+  const phone = await world.openPhone();
+  const heldPull = new Promise((hold) => phone.context.route('**/climbs', hold, { times: 1 }));
+  const signingIn = phone.signIn(hiker.email);
+  await phone.sees('Restoring your diary');
+  assert.doesNotMatch(await phone.page.innerText('body'), /0\/39|No summits/);
+  await (await heldPull).continue();
+  await signingIn;
+  await phone.count(5);
+});
+
+browserTest('two tabs keep each other’s climbs, and sign out together', async (world) => {
+  const first = await world.openPhone();
+  await first.signIn();
+  const second = await world.openTab(first.context);
+  await second.count(0);
+  await first.context.route('**/climbs/*', (route) => route.abort());
+  await Promise.all([first.log('musala'), second.log('ruy')]);
+  await Promise.all([first.count(2), second.count(2)]);
+  await first.page.reload();
+  await first.count(2);
+  await second.tap('tab-settings');
+  await second.tap('sign-out');
+  await second.sees('2 climbs are not synced yet');
+  await second.tap('dialog-confirm');
+  await first.find('email-input').waitFor();
+});
+
+browserTest('after a sign-out and a new sign-in the diary is back, and after a delete nothing is', async (world) => {
+  const phone = await world.openPhone();
+  const email = await phone.signIn();
+  await phone.log('musala');
+  await phone.sees('Synced');
+  await phone.tap('tab-settings');
+  await phone.tap('sign-out');
+  await phone.signIn(email);
+  await phone.count(1);
+  await phone.tap('tab-settings');
+  await phone.tap('delete-account');
+  await phone.find('delete-word').fill(' Delete ');
+  await phone.tap('dialog-confirm');
+  await phone.sees('Your account and diary have been deleted.');
+  const keys = await phone.page.evaluate(() => Object.keys(localStorage));
+  assert.deepEqual(
+    keys.filter((key) => !key.startsWith('settings/')),
+    [],
+  );
+});

@@ -1,0 +1,236 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import { BULGARIA_CORNERS, screenPoint } from '../../rules/camera.js';
+import { findPeak, PEAKS } from '../../rules/catalogue.js';
+import { referenceKm, referenceOrder } from '../support/reference_distance.js';
+import { SOFIA } from '../support/samples.js';
+import {
+  gone,
+  launchSignedIn,
+  layOut,
+  leaveAndReturn,
+  openPeak,
+  pressBack,
+  restart,
+  save,
+  setOnline,
+  tap,
+} from './support/app';
+import { hardware } from './support/hardware';
+
+const TRAN = { lat: 42.835, lon: 22.652 };
+
+const coordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+const locationAt = (place, { accuracy = 10, age = 0 } = {}) => ({
+  coords: { ...coordinate(place), accuracy },
+  timestamp: Date.now() - age,
+});
+const standAt = (place, options) =>
+  Object.assign(hardware, { permission: 'granted', position: locationAt(place, options) });
+const walkTo = (place) => act(async () => hardware.watches.forEach((listener) => listener(locationAt(place))));
+const nearIds = () => screen.getAllByTestId(/^near-row-/).map(({ props }) => props.testID.replace('near-row-', ''));
+const markerArt = (peakId) => /(\w+)\.png/.exec(screen.getByTestId(`marker-${peakId}`).props.image.testUri)[1];
+const onMap = (event, nativeEvent) =>
+  act(async () => fireEvent(screen.getByTestId('google-map'), event, { nativeEvent }));
+
+async function openMap() {
+  await tap('tab-map');
+  await act(async () => layOut(screen.getByTestId('map-screen'), 390, 700));
+  if (screen.queryByTestId('google-map')) await onMap('mapReady');
+}
+
+async function moveMapTo(place, zoom) {
+  hardware.camera = { center: coordinate(place), zoom };
+  await onMap('regionChangeComplete');
+}
+
+function expectBulgariaInView() {
+  const { center, zoom } = hardware.camera;
+  const size = { width: 390, height: 385 };
+  const [first, last] = BULGARIA_CORNERS.map((corner) =>
+    screenPoint(corner, { lat: center.latitude, lon: center.longitude, zoom }, size),
+  );
+  expect([first.x > 0, first.x < 30, first.y > 0, last.x < size.width, last.y < size.height]).not.toContain(false);
+}
+
+test('check 8 and case 14: denied, the map shows Bulgaria and a banner; granted in settings, distances appear', async () => {
+  await launchSignedIn();
+  expect(hardware.prompts).toBe(0);
+  await openMap();
+  expect(await screen.findByText('Location off — distances hidden')).toBeOnTheScreen();
+  expect([hardware.prompts, screen.queryAllByText(/ km/)]).toEqual([1, []]);
+  await moveMapTo(TRAN, 11);
+  await restart();
+  await openMap();
+  expectBulgariaInView();
+
+  await tap('tab-peaks');
+  await tap('sort');
+  expect(screen.getByTestId('option-distance')).toBeDisabled();
+  await pressBack();
+  await tap('tab-map');
+  await tap('location-settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await leaveAndReturn(() => standAt(SOFIA));
+  await waitFor(() => expect(screen.getByTestId('near-row-dupevitsa')).toHaveTextContent(/13\.4 kmW/));
+});
+
+test('check 9: Near me matches an independent haversine, and so do Home and Peaks', async () => {
+  standAt(SOFIA);
+  await launchSignedIn(['dupevitsa']);
+  await waitFor(() => expect(screen.getByTestId('suggested-peak')).toHaveTextContent(/Cherni Vrah/));
+  await openMap();
+  expect(nearIds()).toEqual(referenceOrder(PEAKS, SOFIA).map(({ id }) => id));
+  for (const peak of PEAKS) {
+    expect(screen.getByTestId(`near-row-${peak.id}`)).toHaveTextContent(`${referenceKm(SOFIA, peak).toFixed(1)} km`, {
+      exact: false,
+    });
+  }
+  await tap('tab-peaks');
+  await tap('sort');
+  await tap('option-distance');
+  expect(screen.getAllByTestId(/^peak-row-/)[0]).toHaveTextContent(/Dupevitsa.*13\.4 km/);
+});
+
+test('the list follows the hiker, but not under a finger', async () => {
+  standAt(SOFIA);
+  await launchSignedIn();
+  await openMap();
+  fireEvent(screen.getByTestId('near-list'), 'touchStart');
+  await walkTo(TRAN);
+  expect(nearIds()[0]).toBe('dupevitsa');
+  fireEvent(screen.getByTestId('near-list'), 'touchEnd');
+  await waitFor(() => expect(nearIds()[0]).toBe('golemi-vrah-ezdimirska'));
+});
+
+test('case 11: with no position the map works at once, on one watch, and offers the last fix and Retry', async () => {
+  Object.assign(hardware, { permission: 'granted', lastPosition: locationAt(SOFIA, { age: 3600000 }) });
+  await launchSignedIn();
+  await openMap();
+  expect([screen.getAllByTestId(/^marker-/).length, hardware.watches.size]).toEqual([39, 1]);
+  expect(await screen.findByTestId('location-ask')).toHaveTextContent('Retry');
+  expect(screen.getByTestId('location-notice')).toHaveTextContent(/from your last known position/);
+  expect(nearIds()[0]).toBe('dupevitsa');
+});
+
+test('services that are off, and an approximate fix, have their own words and way out', async () => {
+  Object.assign(hardware, { permission: 'granted', locationServices: false });
+  await launchSignedIn();
+  await openMap();
+  expect(screen.getByTestId('location-notice')).toHaveTextContent(/location services are switched off/);
+  await tap('location-settings');
+  expect(Platform.OS === 'android' ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalled();
+  await leaveAndReturn(() => Object.assign(standAt(findPeak('ruy'), { accuracy: 2000 }), { locationServices: true }));
+  expect(await screen.findByText('Your position is approximate, within 2.0 km.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('log-summit')).toBeNull();
+});
+
+test('case 12: a marker turns green on a save and grey on a delete, among 39', async () => {
+  await launchSignedIn();
+  await openMap();
+  await openPeak('musala');
+  await tap('log-climb');
+  await save();
+  await pressBack();
+  await tap('tab-map');
+  expect(markerArt('musala')).toBe('climbed');
+  await tap('tab-diary');
+  await tap('diary-row');
+  await tap('climb-delete');
+  await tap('dialog-confirm');
+  await gone('climb-delete');
+  await tap('tab-map');
+  expect([markerArt('musala'), screen.getAllByTestId(/^marker-/).length]).toEqual(['unclimbed', 39]);
+});
+
+test.each(['strazha', 'lyubash'])('case 13: from the whole country, %s is two taps away', async (peakId) => {
+  await launchSignedIn();
+  await openMap();
+  await tap('marker-strazha');
+  expect([screen.queryByTestId('peak-summary'), hardware.camera.zoom > 9]).toEqual([null, true]);
+  await tap(`pile-row-${peakId}`);
+  expect(markerArt(peakId)).toBe('unclimbed_selected');
+  expect(hardware.camera.center).toEqual(coordinate(findPeak(peakId)));
+});
+
+test('with no permission, a held spot or a peak becomes the origin, and the chips filter map and list alike', async () => {
+  await launchSignedIn(['golemi-vrah-ezdimirska']);
+  await openMap();
+  await tap('map-unclimbed');
+  await onMap('longPress', { coordinate: coordinate(TRAN) });
+  expect([nearIds()[0], nearIds().length, screen.getAllByTestId(/^marker-/).length]).toEqual(['golesh', 38, 38]);
+  expect(screen.queryByTestId('location-notice')).toBeNull();
+  await tap('near-row-ruy');
+  expect(screen.getByTestId('peak-summary')).toHaveTextContent(/NW of the pin.*Border Police/);
+  await tap('peaks-near');
+  expect(screen.getByTestId('pin-notice')).toHaveTextContent(/Distances are from Ruy/);
+  await tap('back-to-me');
+  expect(screen.getByTestId('location-notice')).toBeOnTheScreen();
+});
+
+test('on a summit, Home and the map offer to log it, once', async () => {
+  standAt(findPeak('botev'));
+  await launchSignedIn();
+  expect(await screen.findByText(/^You are at the top of Botev/)).toBeOnTheScreen();
+  await openMap();
+  await tap('log-summit');
+  await save();
+  expect([markerArt('botev'), screen.queryByTestId('log-summit')]).toEqual(['climbed', null]);
+});
+
+test('one button switches the renderer and keeps the view, which also outlives a restart', async () => {
+  standAt(SOFIA);
+  await launchSignedIn();
+  await openMap();
+  expect(screen.getByTestId('google-map').props).toMatchObject({ provider: 'google', mapType: 'terrain' });
+  await moveMapTo(TRAN, 10);
+  await tap('switch-map');
+  const { view } = screen.getByTestId('web-view').props.injectedJavaScriptObject.initialProps.props;
+  expect(view).toMatchObject({ lat: expect.closeTo(TRAN.lat), lon: expect.closeTo(TRAN.lon), zoom: 10 });
+  await restart();
+  await openMap();
+  expect(hardware.camera).toMatchObject({ center: coordinate(TRAN), zoom: 10 });
+});
+
+test.each([
+  ['no key', () => (hardware.mapsKey = false), false],
+  ['Expo Go', () => (hardware.expoGo = true), false],
+  ['no connection', () => setOnline(false), true],
+])('with %s the bundled map opens, not Google’s', async (_, arrange, canSwitch) => {
+  await launchSignedIn();
+  await arrange();
+  await openMap();
+  expect(screen.getByTestId('web-view').props.injectedJavaScriptObject.initialProps.props.markers).toHaveLength(39);
+  expect([screen.queryByTestId('google-map'), Boolean(screen.queryByTestId('switch-map'))]).toEqual([null, canSwitch]);
+});
+
+test('a peak’s page hands the summit to the maps app, and opens it on our map', async () => {
+  await launchSignedIn();
+  await openMap();
+  await tap('map-climbed');
+  await openPeak('tichak');
+  expect(screen.getByTestId('access-caution')).toHaveTextContent(/Closed summit/);
+  await tap('directions');
+  const links = {
+    ios: 'https://maps.apple.com/?ll=42.51246,22.68864&q=Tichak',
+    android: 'geo:42.51246,22.68864?q=42.51246,22.68864(Tichak)',
+  };
+  expect(Linking.openURL).toHaveBeenCalledWith(links[Platform.OS]);
+  await tap('open-on-map');
+  expect(markerArt('tichak')).toBe('unclimbed_selected');
+});
+
+test('a crash in a screen shows a way back', async () => {
+  await launchSignedIn();
+  console.error.mockImplementationOnce(() => {});
+  Object.defineProperty(hardware, 'mapsKey', {
+    configurable: true,
+    get() {
+      throw new Error('A native module failed');
+    },
+  });
+  await openMap().finally(() => delete hardware.mapsKey);
+  fireEvent.press(screen.getByText('Go back'));
+  expect(await screen.findByTestId('progress-count')).toBeOnTheScreen();
+});
