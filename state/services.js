@@ -46,7 +46,9 @@ export function launch() {
     locator.onPermissionChange(position.refresh),
     onOutsideWrite(account.resume),
     account.stop,
+    () => position.setInFront(false),
   ];
+  position.setInFront(true);
   Promise.all([loadSettings(), account.resume()]).then(() => {
     useLaunch.setState({ ready: true });
     account.sync();

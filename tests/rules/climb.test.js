@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cleanNotes, dayProblem, lastAllowedDay, notesProblem } from '../../rules/climb.js';
 import { dayBefore, localDay, localNoon, timestamp } from '../../rules/days.js';
 import { diaryOrder, groupByYear } from '../../rules/diary.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fitCamera, keepOnBundledMap, RELIEF_CORNERS, screenPoint } from '../../rules/camera.js';
 import { findPeak, PEAKS } from '../../rules/catalogue.js';
 import { compassPoint, distanceKm, summitAt } from '../../rules/distance.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { achievementsMet } from '../../rules/achievements.js';
 import { findPeak, PEAKS, RANGES } from '../../rules/catalogue.js';
 import { suggestPeak, summarise } from '../../rules/progress.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { startLocalApi } from '../support/local_api.js';
 import { climbBody } from '../support/samples.js';
 import { scratchFolder } from '../support/scratch.js';

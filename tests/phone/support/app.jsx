@@ -48,8 +48,6 @@ export async function launch() {
   const { position, useLaunch } = require('../../../state/services');
   const { useOverlays } = require('../../../state/overlays');
   const { useFilters } = require('../../../state/peak_filters');
-  position.setInFront(false);
-  position.setInFront(true);
   for (const store of [position.store, useLaunch, useOverlays, useFilters])
     store.setState(store.getInitialState(), true);
   render(<App />);
