@@ -4,6 +4,8 @@ export const FIRST_DAY = '1900-01-01';
 
 const EARLIEST_ZONE_MS = 14 * 60 * 60 * 1000;
 
+const TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
 const pad = (number, width) => String(number).padStart(width, '0');
 
 export function dayParts(day) {
@@ -32,9 +34,9 @@ export const latestDayOnEarth = (now) => timestamp(now + EARLIEST_ZONE_MS).slice
 
 export const timestamp = (milliseconds) => new Date(milliseconds).toISOString();
 
-// Date.parse rolls 30 February over into March, so only a round trip proves that a date exists.
+// Date.parse rolls 30 February over into March, so the day of the month must come back the same.
 export function isTimestamp(text) {
-  return /^\d{4}-/.test(text) && new Date(text).toJSON() === text;
+  return TIMESTAMP.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10));
 }
 
 export const isDay = (text) => isTimestamp(`${text}T00:00:00.000Z`);

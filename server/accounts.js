@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { v5 as nameBasedUuid } from 'uuid';
 import { timestamp } from '../rules/days.js';
+import { compiledQuery } from './compiled_query.js';
 import { addressLimit } from './rate_limits.js';
 
 const ACCOUNT_NAMESPACE = '6f1f3c0e-8a52-4b0b-9d39-3b7c1e5a2d47';
@@ -53,10 +54,10 @@ export async function languageOf(db, email) {
   return (await db.selectFrom('accounts').select('language').where('email', '=', email).executeTakeFirst())?.language;
 }
 
-/** Returns a function from a token to its account's id. The query is compiled once, as every request runs it. */
+/** Returns a function from a token to its account's id. */
 export function tokenLookup(db) {
-  const query = db.selectFrom('tokens').select('user_id').where('hash', '=', '').compile();
-  return async (token) => (await db.executeQuery({ ...query, parameters: [tokenHash(token)] })).rows[0]?.user_id;
+  const findToken = compiledQuery(() => db.selectFrom('tokens').select('user_id').where('hash', '=', ''));
+  return async (token) => (await findToken(db, [tokenHash(token)]))[0]?.user_id;
 }
 
 export const endToken = (db, token) => db.deleteFrom('tokens').where('hash', '=', tokenHash(token)).execute();

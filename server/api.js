@@ -15,6 +15,8 @@ function proxiesToTrust(setting) {
 export async function buildApi({ db, sendCode, now = Date.now, trustProxy = '', webRoot }) {
   const app = Fastify({
     logger: { level: 'warn' },
+    // Only failures are logged, so a logger per request would be wasted work.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: 32 * 1024,
     requestTimeout: 30000,
     trustProxy: proxiesToTrust(trustProxy),

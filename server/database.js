@@ -12,6 +12,8 @@ function sqliteDialect(path) {
   // better-sqlite3's default in WAL mode acknowledges a commit before it is on disk.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
+  // A longer log (40 MB) means that a busy page is copied back to the database far less often.
+  database.pragma('wal_autocheckpoint = 10000');
 
   // Kysely prepares every query afresh. The server has a bounded set of query texts, so all can be kept.
   const statements = new Map();

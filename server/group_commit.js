@@ -13,7 +13,9 @@ export function groupCommit(commit) {
   async function drain() {
     draining = true;
     while (waiting.length > 0) {
-      await afterPendingRequests();
+      // Gathers for as long as each turn of the event loop brings more, which costs a lone write no real wait.
+      for (let seen = 0; seen < Math.min(waiting.length, LARGEST_GROUP); await afterPendingRequests())
+        seen = waiting.length;
       const group = waiting.splice(0, LARGEST_GROUP);
       const results = await commit(group.map(({ write }) => write)).catch((error) => group.map(() => error));
       group.forEach(({ resolve, reject }, index) =>

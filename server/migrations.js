@@ -32,13 +32,8 @@ async function createTables({ schema }) {
     table('climbs')
       .addColumn('user_id', 'text', owner)
       .addColumn('id', 'text', required)
-      .addColumn('peak_id', 'text', required)
-      .addColumn('climbed_on', 'text', required)
-      .addColumn('notes', 'text', required)
-      .addColumn('created_at', 'text', required)
-      .addColumn('updated_at', 'text', required)
-      .addColumn('deleted', 'integer', required)
       .addColumn('changed_at', 'bigint', required)
+      .addColumn('body', 'text', required)
       .addPrimaryKeyConstraint('climbs_key', ['user_id', 'id']),
     index('climbs_by_change', 'climbs', ['user_id', 'changed_at']),
     table('unlocks')

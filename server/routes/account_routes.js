@@ -56,9 +56,10 @@ export async function accountRoutes(app, { db, now }) {
     return writeClimb(climb);
   });
 
-  app.get('/climbs', { schema: PULL }, ({ userId, query }) =>
-    climbsChangedSince(db, userId, query.since ? Date.parse(query.since) : 0),
-  );
+  app.get('/climbs', { schema: PULL }, async ({ userId, query }, reply) => {
+    const page = await climbsChangedSince(db, userId, query.since ? Date.parse(query.since) : 0);
+    return reply.type('application/json').send(page);
+  });
 
   app.put('/achievements/:id', { schema: UNLOCK }, async ({ userId, params, body }) => {
     if (!findAchievement(params.id)) throw new Refusal('unknown_achievement');
