@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import './components/load_fonts';
 import { enableScreens } from 'react-native-screens';
 import App from './App';
 

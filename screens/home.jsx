@@ -14,6 +14,7 @@ import { RangesCard } from '../components/cards/ranges_card';
 import { SummitOfferCard } from '../components/cards/summit_offer_card';
 import { TileCard, TileGrid } from '../components/cards/tile_card';
 import { LogButton } from '../components/controls/log_button';
+import { AfterPaint } from '../components/layout/after_paint';
 import { RuledHeading, SectionHeading } from '../components/layout/headings';
 import { Page, TabFrame } from '../components/layout/page';
 import { suggestPeak, summarise } from '../rules/progress.js';
@@ -82,30 +83,32 @@ export function HomeScreen({ navigation }) {
         <LogButton />
         {!unknown && <Suggestion />}
         <LatestClimbs />
-        <TileGrid>
-          <TileCard testID="open-peaks" icon={faMountain} label={t('tabs.peaks')} onPress={open('Peaks')} />
-          <TileCard testID="open-map" icon={faMapLocationDot} label={t('tabs.map')} onPress={open('Map')} />
-          <TileCard testID="open-diary" icon={faBook} label={t('tabs.diary')} onPress={open('Diary')} />
+        <AfterPaint>
+          <TileGrid>
+            <TileCard testID="open-peaks" icon={faMountain} label={t('tabs.peaks')} onPress={open('Peaks')} />
+            <TileCard testID="open-map" icon={faMapLocationDot} label={t('tabs.map')} onPress={open('Map')} />
+            <TileCard testID="open-diary" icon={faBook} label={t('tabs.diary')} onPress={open('Diary')} />
+            <TileCard
+              testID="open-achievements"
+              icon={faMedal}
+              label={t('badges.title')}
+              onPress={open('Achievements')}
+            />
+          </TileGrid>
           <TileCard
-            testID="open-achievements"
-            icon={faMedal}
-            label={t('badges.title')}
-            onPress={open('Achievements')}
+            testID="open-share-card"
+            wide
+            icon={faShareNodes}
+            label={t('share.title')}
+            onPress={open('ShareCard')}
           />
-        </TileGrid>
-        <TileCard
-          testID="open-share-card"
-          wide
-          icon={faShareNodes}
-          label={t('share.title')}
-          onPress={open('ShareCard')}
-        />
-        {!unknown && (
-          <>
-            <SectionHeading>{t('home.ranges')}</SectionHeading>
-            <RangesCard ranges={summary.ranges} onOpen={openRange} />
-          </>
-        )}
+          {!unknown && (
+            <>
+              <SectionHeading>{t('home.ranges')}</SectionHeading>
+              <RangesCard ranges={summary.ranges} onOpen={openRange} />
+            </>
+          )}
+        </AfterPaint>
       </Page>
     </TabFrame>
   );

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AfterPaint } from '../components/layout/after_paint';
 import { useSize } from '../components/layout/use_size';
 import { MapControls } from '../components/map/map_controls';
 import { MapSheet } from '../components/map/map_sheet';
@@ -52,7 +53,11 @@ function MeasuredMap({ size, isHidden, route, navigation }) {
         <MapControls plan={plan} renderer={renderer} onSwitch={toggle} />
       </View>
       {/* Once it has measured itself as nothing, the sheet never finds its place again. */}
-      {!isHidden && <MapSheet plan={plan} sheet={sheet} />}
+      {!isHidden && (
+        <AfterPaint>
+          <MapSheet plan={plan} sheet={sheet} />
+        </AfterPaint>
+      )}
     </>
   );
 }
