@@ -61,6 +61,6 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { marginHorizontal: -5, fontFamily: fonts.regular, fontSize: 12, color: colours.muted },
+  label: { marginHorizontal: -6, maxWidth: 72, fontFamily: fonts.regular, fontSize: 12, color: colours.muted },
   focused: { fontFamily: fonts.bold, color: colours.navy },
 });

@@ -28,13 +28,14 @@ const symbolBox = ({ radius }, point) =>
   boxAt(point, { left: -radius, top: -radius, width: 2 * radius, height: 2 * radius });
 
 /**
- * Gives as many places as possible a name that covers no marker and no other name. Earlier places win.
+ * Gives as many places as possible a name that covers no marker, no other name and no `covered` box. Earlier places win.
  * A place is `{ lat, lon, text, radius, isMarker }`; a marker is drawn even when its name is not.
  * Each result adds `box`, the name's offset from the place. A place in view gets a name that is wholly in view.
  */
-export function placeLabels(places, camera, size) {
+export function placeLabels(places, camera, size, covered = []) {
   const points = places.map((place) => screenPoint(place, camera, size));
   const taken = places.flatMap((place, index) => (place.isMarker ? [symbolBox(place, points[index])] : []));
+  taken.push(...covered);
   const isFree = (box) => !taken.some((other) => overlap(box, other));
 
   return places.flatMap((place, index) => {

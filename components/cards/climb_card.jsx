@@ -38,22 +38,20 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
           {underPeak ? day(climb.climbed_on) : own(peak, 'name')}
           {mountain && <Words kind="small" colour="muted">{` ${mountain}`}</Words>}
         </Words>
-        {firstLine !== '' && (
-          <Words kind="small" colour="muted" numberOfLines={1}>
+        <View style={styles.line}>
+          <Words kind="small" colour="muted" numberOfLines={1} style={styles.notes}>
             {firstLine}
           </Words>
-        )}
+          <Icon {...mark} size={14} />
+          <Words kind="tiny" colour={mark.colour}>
+            {state}
+          </Words>
+        </View>
         {reason && (
           <Words kind="small" colour="darkRed">
             {reason}
           </Words>
         )}
-      </View>
-      <View style={styles.sync}>
-        <Icon {...mark} size={18} />
-        <Words kind="tiny" colour={mark.colour} numberOfLines={1}>
-          {state}
-        </Words>
       </View>
     </Tappable>
   );
@@ -62,5 +60,6 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
 const styles = StyleSheet.create({
   card: { ...surfaces.row, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 9 },
   entry: { flex: 1, gap: 1 },
-  sync: { alignItems: 'center', maxWidth: '25%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  notes: { flex: 1, marginRight: 4 },
 });

@@ -17,20 +17,24 @@ export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onCh
   return (
     <Tappable testID={testID} onPress={() => onChoose(peak)} style={styles.row}>
       <StatusMark climbed={climbed} />
-      <View style={styles.names}>
-        <Words kind="name">{name}</Words>
-        <Words kind="small" colour="muted">
-          {facts}
-        </Words>
-      </View>
-      {route && (
-        <View style={styles.route}>
-          <Words kind="strong">{route.distance}</Words>
-          <Words kind="small" colour="muted">
-            {route.point}
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.wrapping]}>
+          <Words kind="name" style={styles.shrinking}>
+            {name}
           </Words>
+          {route && <Words kind="strong">{route.distance}</Words>}
         </View>
-      )}
+        <View style={styles.line}>
+          <Words kind="small" colour="muted" style={styles.shrinking}>
+            {facts}
+          </Words>
+          {route && (
+            <Words kind="small" colour="muted">
+              {route.point}
+            </Words>
+          )}
+        </View>
+      </View>
     </Tappable>
   );
 });
@@ -44,6 +48,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colours.rule,
   },
-  names: { flex: 1 },
-  route: { alignItems: 'flex-end' },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  shrinking: { flexShrink: 1 },
 });

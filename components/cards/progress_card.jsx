@@ -39,7 +39,14 @@ export function ProgressCard({ summary, climbed, unknown }) {
 
 const styles = StyleSheet.create({
   card: { ...surfaces.tile, gap: 10 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 14 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: 10,
+    columnGap: '4%',
+  },
   levels: { flexGrow: 1, maxWidth: '100%', gap: 8 },
   level: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
 });

@@ -11,6 +11,7 @@ const COUNTRIES = outline.features
 // Below this zoom a small town's name would only crowd out the view of the peaks.
 const EVERY_TOWN_ZOOM = 7.8;
 const LARGE_TOWN = 60000;
+const CREDIT = { width: 170, height: 16 };
 
 /** What both renderers draw: `{ id, lat, lon, art, name, isPeak }` for each marker. */
 export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName, metres }) {
@@ -52,6 +53,7 @@ export function labelsOf({ peaks, markers, selectedId, camera, size, withTowns }
     }))
     .sort((a, b) => b.first - a.first);
   const shownTowns = towns.filter((town) => camera.zoom >= EVERY_TOWN_ZOOM || town.population >= LARGE_TOWN);
+  const creditLine = { left: size.width - CREDIT.width, top: size.height - CREDIT.height, ...CREDIT };
   const geography = withTowns ? [...shownTowns.map(place('town', 3)), ...COUNTRIES.map(place('country', 0))] : [];
-  return placeLabels([...marked, ...geography], camera, size);
+  return placeLabels([...marked, ...geography], camera, size, [creditLine]);
 }

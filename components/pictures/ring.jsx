@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colours } from '../theme';
+import { colours, scalable } from '../theme';
 
 const CIRCLE = { cx: 50, cy: 50, r: 45, fill: 'none', strokeWidth: 9 };
 const LENGTH = 2 * Math.PI * CIRCLE.r;
@@ -27,7 +27,7 @@ export function Ring({ share, children, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { minWidth: 116, aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+  ring: { minWidth: 112, aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute' },
-  middle: { alignItems: 'center', marginHorizontal: 18 },
+  middle: { alignItems: 'center', marginHorizontal: scalable(16) },
 });

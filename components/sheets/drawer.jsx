@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '../controls/words';
-import { CLIP, colours, GUTTER, surfaces, TOUCH } from '../theme';
+import { colours, GUTTER, surfaces, TOUCH } from '../theme';
 
 const MOTION = { duration: 220 };
 
@@ -23,11 +23,11 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Words role="heading" aria-level={2} kind="title" numberOfLines={2}>
+          <Words role="heading" aria-level={2} kind="title" maxFontSizeMultiplier={1.3} style={styles.title}>
             {title}
           </Words>
           {line && (
-            <Words kind="small" colour="muted" numberOfLines={2}>
+            <Words kind="small" colour="muted">
               {line}
             </Words>
           )}
@@ -43,7 +43,8 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        containerStyle={styles.container}
+        // Leaves the clipping to the parent, which must use CLIP: the library's own kind lets a browser scroll it.
+        detached
         animationConfigs={MOTION}
         backgroundComponent={Paper}
         handleComponent={Handle}
@@ -56,7 +57,6 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: CLIP },
   paper: {
     ...surfaces.floating,
     backgroundColor: colours.white,
@@ -67,5 +67,7 @@ const styles = StyleSheet.create({
   handle: { paddingTop: 8, paddingBottom: 4 },
   grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colours.rock },
   header: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+  // Large already; at twice this size the header would leave the content no room.
+  title: { fontSize: 22 },
   titles: { flex: 1 },
 });

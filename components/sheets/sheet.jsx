@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
-import { GUTTER } from '../theme';
+import { CLIP, GUTTER } from '../theme';
 import { Drawer } from './drawer';
 import { Layer } from './layer';
 
@@ -74,7 +74,7 @@ export function SheetScroll({ contentStyle, ...rest }) {
 export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
 
 const styles = StyleSheet.create({
-  room: { flex: 1, pointerEvents: 'box-none' },
+  room: { flex: 1, overflow: CLIP, pointerEvents: 'box-none' },
   scroll: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
 });
