@@ -10,7 +10,7 @@ export const BULGARIA_CORNERS = [
   { lat: 41.23, lon: 28.62 },
 ];
 export const BUNDLED_MAX_ZOOM = 13;
-export const PEAK_ZOOM = 11;
+const PEAK_ZOOM = 11;
 
 const { PI } = Math;
 const worldWidth = (zoom) => 256 * 2 ** zoom;
@@ -23,7 +23,7 @@ export function project({ lat, lon }, zoom) {
   };
 }
 
-export function unproject({ x, y }, zoom) {
+function unproject({ x, y }, zoom) {
   return {
     lat: (Math.atan(Math.sinh((0.5 - y / worldWidth(zoom)) * 2 * PI)) * 180) / PI,
     lon: (x / worldWidth(zoom) - 0.5) * 360,

@@ -1,6 +1,6 @@
 import { screenPoint } from './camera.js';
 
-export const LABEL_HEIGHT = 15;
+const LABEL_HEIGHT = 15;
 
 const boxAt = ({ x, y }, { left, top, width, height }) => ({ left: x + left, top: y + top, width, height });
 

@@ -11,7 +11,7 @@ const KINDS = { 400: 'refused', 409: 'refused', 413: 'refused', 401: 'unauthoriz
  * `kind` is `unreachable` (no reply, or one that is not our API's, such as a Wi-Fi login page), `unauthorized`,
  * `refused` (sending it again cannot help), `throttled` or `failed`.
  */
-export class ApiFailure extends Error {
+class ApiFailure extends Error {
   constructor(kind, { code, retryAfterMs = 0 } = {}) {
     super(code ?? kind);
     Object.assign(this, { kind, code, retryAfterMs });

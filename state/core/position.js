@@ -7,7 +7,7 @@ const FRESH_MS = 5 * 60 * 1000;
 const LINGER_MS = 1000;
 const STEP_KM = 0.02;
 
-export const UNKNOWN_POSITION = {
+const UNKNOWN_POSITION = {
   /** not_asked, denied, services_off, searching, timed_out or live. Unless it is live, `fix` is an old one. */
   status: 'not_asked',
   /** `{ lat, lon, accuracy, at }`, or null. It lives in memory only. */

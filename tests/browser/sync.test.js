@@ -70,3 +70,29 @@ browserTest('after a sign-out and a new sign-in the diary is back, and after a d
     [],
   );
 });
+
+browserTest(
+  'a 401 while the form is open asks for sign-in, and the typed notes are still there after it',
+  async (world) => {
+    const phone = await world.openPhone();
+    const email = await phone.signIn();
+    await phone.tap('log-climb');
+    await phone.pickPeak('ruy');
+    await phone.find('climb-notes').fill('Mid-sentence');
+    const token = await phone.page.evaluate(() => localStorage.getItem('vault/token'));
+    await world.server.hiker({ token }).call('POST', '/auth/logout');
+    await phone.page.evaluate(() => dispatchEvent(new Event('online')));
+    await phone.sees('Please sign in again');
+    await phone.signIn(email);
+    await phone.tap('log-climb');
+    await phone.pickPeak('ruy');
+    assert.equal(await phone.find('climb-notes').inputValue(), 'Mid-sentence');
+  },
+);
+
+browserTest('the rest of the app is fetched again if the first try fails', async (world) => {
+  const prepare = (context) => context.route('**/later_parts-*', (route) => route.abort(), { times: 1 });
+  const phone = await world.openPhone({ prepare });
+  await phone.tap('continue-guest');
+  await phone.find('peak-row-musala').waitFor();
+});

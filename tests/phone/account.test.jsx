@@ -84,7 +84,7 @@ test('the diary says why the server refused a climb', async () => {
   const realNow = Date.now;
   const fastClock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 9 * 86400000);
   await log('ruy').finally(() => fastClock.mockRestore());
-  await expectFirstRow(/Not synced\. Date cannot be in the future.*Conflict/);
+  await expectFirstRow(/Conflict.*Not synced\. Date cannot be in the future/);
 });
 
 test('case 21: an unreadable token asks for sign-in, and the diary is still there', async () => {

@@ -34,5 +34,6 @@ export function watchGestures(map, { onTap, onHold }) {
   map.on('click', ({ originalEvent, latlng }) => {
     // A screen reader's click has no position; Leaflet then gives the marker's.
     if (!held) onTap(placeOf(originalEvent.detail ? map.mouseEventToLatLng(originalEvent) : latlng));
+    held = false;
   });
 }
