@@ -1,5 +1,4 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +9,7 @@ import { CLIP, GUTTER } from '../theme';
 import { Drawer } from './drawer';
 import { Layer } from './layer';
 
+const WHOLE_BOX = ['100%'];
 const TOP_GAP = 8;
 const CRAMPED_HEIGHT = 460;
 
@@ -25,6 +25,7 @@ export function Sheet({ title, tall, onClose, children }) {
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - insets.top - TOP_GAP);
   const [headerHeight, setHeaderHeight] = useState(60);
+  const [contentHeight, setContentHeight] = useState(Infinity);
   // The second half of a double tap must not close a sheet that the first half opened.
   const hasArrived = useRef(false);
   const height = room - headerHeight;
@@ -37,22 +38,30 @@ export function Sheet({ title, tall, onClose, children }) {
         style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        <Drawer
-          title={title}
-          after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onClose} />}
-          onHeaderHeight={setHeaderHeight}
-          enablePanDownToClose
-          onChange={() => (hasArrived.current = true)}
-          onClose={onClose}
-        >
-          <BottomSheetView>
+        {/* The library ignores a new height that comes mid-animation, as the keyboard's can. So we size its box instead. */}
+        <View style={{ height: Math.min(room, headerHeight + contentHeight) }}>
+          <Drawer
+            snapPoints={WHOLE_BOX}
+            enableDynamicSizing={false}
+            title={title}
+            after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onClose} />}
+            onHeaderHeight={setHeaderHeight}
+            enablePanDownToClose
+            onChange={() => (hasArrived.current = true)}
+            onClose={onClose}
+          >
             <View
-              style={[tall ? { height } : { maxHeight: height }, { paddingBottom: isCramped ? 8 : insets.bottom + 12 }]}
+              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              style={[
+                styles.body,
+                tall ? { height } : { maxHeight: height },
+                { paddingBottom: isCramped ? 8 : insets.bottom + 12 },
+              ]}
             >
               <CrampedContext value={isCramped}>{children}</CrampedContext>
             </View>
-          </BottomSheetView>
-        </Drawer>
+          </Drawer>
+        </View>
       </GestureHandlerRootView>
     </Layer>
   );
@@ -74,7 +83,8 @@ export function SheetScroll({ contentStyle, ...rest }) {
 export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
 
 const styles = StyleSheet.create({
-  room: { flex: 1, overflow: CLIP, pointerEvents: 'box-none' },
+  room: { flex: 1, justifyContent: 'flex-end', overflow: CLIP, pointerEvents: 'box-none' },
+  body: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
 });
