@@ -8,7 +8,8 @@ import { FONT_FILES } from './components/font_files';
 import { CrashGuard } from './components/layout/crash_guard';
 import { CLIP, colours, COLUMN_WIDTH } from './components/theme';
 import { RootStack } from './navigation/root_stack';
-import { launch, useLaunch } from './state/services';
+import { account, launch, useLaunch } from './state/services';
+import { WordingProvider } from './state/use_wording';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -17,14 +18,22 @@ export default function App() {
   const ready = useLaunch((state) => state.ready) && Boolean(hasFonts || fontError);
   useEffect(() => launch(), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    account.sync();
   }, [ready]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <StatusBar style="dark" />
       <View role="main" style={styles.column}>
-        <CrashGuard>{ready && <RootStack />}</CrashGuard>
+        {ready && (
+          <WordingProvider>
+            <CrashGuard>
+              <RootStack />
+            </CrashGuard>
+          </WordingProvider>
+        )}
       </View>
     </SafeAreaProvider>
   );

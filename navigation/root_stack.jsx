@@ -12,7 +12,7 @@ import { useOverlays } from '../state/overlays';
 import { useSettings } from '../state/settings';
 import { useWording } from '../state/use_wording';
 import { backArrow } from './back_arrow';
-import { guardedScreen } from './guarded_screen';
+import { screenLayout } from './screen_layout';
 import { later } from './later';
 import { links } from './links';
 import { Tabs } from './tabs';
@@ -47,7 +47,7 @@ function Screens() {
   const peakTitle = ({ route }) => ({ title: own(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
 
   return (
-    <Stack.Navigator screenOptions={HEADER} screenLayout={guardedScreen}>
+    <Stack.Navigator screenOptions={HEADER} screenLayout={screenLayout}>
       {isSignedIn || isGuest ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={bare} />

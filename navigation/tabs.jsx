@@ -11,7 +11,7 @@ import { colours, fonts } from '../components/theme';
 import { HomeScreen } from '../screens/home';
 import { useSession } from '../state/diary_hooks';
 import { useWording } from '../state/use_wording';
-import { guardedScreen } from './guarded_screen';
+import { screenLayout } from './screen_layout';
 import { later } from './later';
 
 const Tab = createBottomTabNavigator();
@@ -38,7 +38,7 @@ export function Tabs() {
     <Tab.Navigator
       initialRouteName={useSession() ? 'Home' : 'Peaks'}
       backBehavior="history"
-      screenLayout={guardedScreen}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabel: TabLabel,

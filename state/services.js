@@ -37,7 +37,7 @@ function onAccountChange({ session }, before) {
   if (session && useSettings.getState().guest) changeSetting('guest', false);
 }
 
-/** Reads the disk, then syncs. Nothing here waits for the network. Returns a function that stops it all. */
+/** Reads the disk, and never waits for the network. Returns a function that stops it all. */
 export function launch() {
   const stops = [
     account.store.subscribe(onAccountChange),
@@ -49,9 +49,6 @@ export function launch() {
     () => position.setInFront(false),
   ];
   position.setInFront(true);
-  Promise.all([loadSettings(), account.resume()]).then(() => {
-    useLaunch.setState({ ready: true });
-    account.sync();
-  });
+  Promise.all([loadSettings(), account.resume()]).then(() => useLaunch.setState({ ready: true }));
   return () => stops.forEach((stop) => stop());
 }

@@ -10,7 +10,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 /** Everything that turns data into words, for one language. */
 export function createWording(language) {
   // Bulgarian counts as English does (one, other), so the library's default plural rule serves both.
-  const i18n = new I18n({ en, bg }, { locale: language });
+  const i18n = new I18n({ [language]: { en, bg }[language] }, { locale: language });
   const t = (key, values) => i18n.t(key, values);
   const [months, shortMonths, decimalMark] = [t('date.months'), t('date.short_months'), t('units.decimal_mark')];
 
