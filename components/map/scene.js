@@ -10,6 +10,8 @@ const COUNTRIES = outline.features
 
 // Below this zoom a small town's name would only crowd out the view of the peaks.
 const EVERY_TOWN_ZOOM = 7.8;
+// This close, a hiker steers by the towns, and a peak's name can usually step to another side.
+const TOWNS_FIRST_ZOOM = 9;
 const LARGE_TOWN = 60000;
 const CREDIT = { width: 170, height: 16 };
 
@@ -35,7 +37,7 @@ export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName
   ];
 }
 
-/** The names that fit in this view: the selected peak's first, then the higher peaks', then the larger towns'. */
+/** The names that fit in this view. The selected peak's comes first; higher peaks and larger towns beat the others. */
 export function labelsOf({ peaks, markers, selectedId, camera, size, withTowns }, { own, fullName }) {
   const place = (kind, radius) => (spot) => ({
     id: `${kind}-${spot.id ?? spot.name_en}`,
@@ -55,5 +57,7 @@ export function labelsOf({ peaks, markers, selectedId, camera, size, withTowns }
   const shownTowns = towns.filter((town) => camera.zoom >= EVERY_TOWN_ZOOM || town.population >= LARGE_TOWN);
   const creditLine = { left: size.width - CREDIT.width, top: size.height - CREDIT.height, ...CREDIT };
   const geography = withTowns ? [...shownTowns.map(place('town', 3)), ...COUNTRIES.map(place('country', 0))] : [];
-  return placeLabels([...marked, ...geography], camera, size, [creditLine]);
+  const [foremost, rest] = [marked.slice(0, 1), marked.slice(1)];
+  const inOrder = camera.zoom >= TOWNS_FIRST_ZOOM ? [...foremost, ...geography, ...rest] : [...marked, ...geography];
+  return placeLabels(inOrder, camera, size, [creditLine]);
 }
