@@ -32,7 +32,7 @@ export const tileShape = {
   ...surfaces.tile,
   flexGrow: 1,
   minHeight: 156,
-  paddingHorizontal: 8,
+  paddingHorizontal: 2,
   alignItems: 'center',
   justifyContent: 'center',
   gap: 10,
