@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { colours } from '../components/theme';
+import { loadHttp } from '../device/http.web';
 import { useWording } from '../state/use_wording';
 
 const RETRY_MS = 2000;
@@ -11,8 +12,8 @@ const useParts = create(() => ({}));
 let requested = false;
 
 function fetchParts() {
-  import('./later_parts').then(
-    (parts) => useParts.setState({ ...parts }),
+  Promise.all([import('./later_parts'), loadHttp()]).then(
+    ([parts]) => useParts.setState({ ...parts }),
     () => setTimeout(fetchParts, RETRY_MS),
   );
 }

@@ -3,6 +3,7 @@ import { apiAddress } from '../device/api_address';
 import { clock } from '../device/clock';
 import { watchConnection } from '../device/connection';
 import { watchForeground } from '../device/foreground';
+import { sendRequest } from '../device/http';
 import { locator } from '../device/locator';
 import { onOutsideWrite, storage } from '../device/storage';
 import { vault } from '../device/vault';
@@ -12,7 +13,9 @@ import { createPosition } from './core/position.js';
 import { closeOverlays } from './overlays';
 import { changeSetting, loadSettings, useSettings } from './settings';
 
-export const account = createAccount({ storage, vault, clock, api: createApiClient({ baseURL: apiAddress }) });
+const api = createApiClient({ baseURL: apiAddress, sendRequest });
+
+export const account = createAccount({ storage, vault, clock, api });
 
 const remembered = () => useSettings.getState().location_permission;
 const remember = (answer) => answer !== remembered() && changeSetting('location_permission', answer);

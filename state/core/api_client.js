@@ -1,4 +1,3 @@
-import { create } from 'axios';
 import { hasClimbShape } from '../../rules/climb.js';
 
 const TIMEOUT = 15000;
@@ -23,13 +22,12 @@ const isUnlock = (row) => typeof row?.achievement_id === 'string' && typeof row.
 const isListOf = (check, list) => Array.isArray(list) && list.every(check);
 const isEmpty = (_, status) => status === 204;
 
-/** `adapter` replaces axios's transport. */
-export function createApiClient({ baseURL, adapter }) {
-  const http = create({ baseURL, timeout: TIMEOUT, validateStatus: null, ...(adapter && { adapter }) });
-
+/** `sendRequest` takes and returns what axios's `request` does. */
+export function createApiClient({ baseURL, sendRequest }) {
   async function call(method, url, { token, ...options }, isExpected) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const reply = await http.request({ method, url, headers, ...options }).catch(() => null);
+    const request = { baseURL, method, url, headers, timeout: TIMEOUT, validateStatus: null, ...options };
+    const reply = await sendRequest(request).catch(() => null);
     if (reply?.status < 300 && isExpected(reply.data, reply.status)) return reply.data;
 
     const code = reply?.data?.error?.code;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getAdapter } from 'axios';
+import { create, getAdapter } from 'axios';
 import { createAccount } from '../../state/core/account.js';
 import { createApiClient } from '../../state/core/api_client.js';
 import { memoryStorage, memoryVault } from './memory_disk.js';
@@ -48,7 +48,7 @@ export function headlessPhone(server, disk = new Map()) {
   return Object.assign(phone, {
     async launch() {
       phone.account?.stop();
-      phone.account = createAccount({ ...phone, api: createApiClient({ adapter }) });
+      phone.account = createAccount({ ...phone, api: createApiClient({ sendRequest: create({ adapter }) }) });
       await phone.account.resume();
       return phone;
     },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate as settle } from 'node:timers/promises';
+import { create } from 'axios';
 import { PEAKS } from '../../rules/catalogue.js';
 import { climbFields } from '../../rules/climb.js';
 import { createAccount } from '../../state/core/account.js';
@@ -48,9 +49,8 @@ function createPhone({ skew, network, server, written }) {
       if (value && key.includes('/climb/'))
         written.push({ id: key.split('/').at(-1), ...climbFields(JSON.parse(value).value) });
     });
-    const api = createApiClient({
-      adapter: (request) => (process === phone.process && !process.dead ? network.adapter(request) : never),
-    });
+    const adapter = (request) => (process === phone.process && !process.dead ? network.adapter(request) : never);
+    const api = createApiClient({ sendRequest: create({ adapter }) });
     phone.account = createAccount({ storage, vault: memoryVault(storage), api, clock: phone.clock });
     await phone.account.resume();
     phone.account.sync();

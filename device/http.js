@@ -1,0 +1,3 @@
+import axios from 'axios';
+
+export const sendRequest = (options) => axios.request(options);
