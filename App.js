@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from './components/font_files';
+import { afterPaint } from './components/layout/after_paint';
 import { CrashGuard } from './components/layout/crash_guard';
 import { CLIP, colours, COLUMN_WIDTH } from './components/theme';
 import { RootStack } from './navigation/root_stack';
@@ -20,7 +21,7 @@ export default function App() {
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    account.sync();
+    return afterPaint(account.sync);
   }, [ready]);
 
   return (

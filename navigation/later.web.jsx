@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { afterPaint } from '../components/layout/after_paint';
 import { colours } from '../components/theme';
 import { loadHttp } from '../device/http.web';
 import { useWording } from '../state/use_wording';
@@ -24,7 +25,7 @@ export function later(name, { quiet } = {}) {
     const { t } = useWording();
     const Part = useParts((parts) => parts[name]);
     useEffect(() => {
-      if (!requested) fetchParts();
+      if (!requested) afterPaint(fetchParts);
       requested = true;
     }, []);
     if (Part) return <Part {...props} />;

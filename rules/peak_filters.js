@@ -1,5 +1,16 @@
+import { PEAKS } from './catalogue.js';
 import { byDistance } from './distance.js';
 import { searchPeaks } from './search.js';
+
+function alphabetically(peaks, field, language) {
+  const { compare } = new Intl.Collator(language);
+  return [...peaks].sort((a, b) => compare(a[`${field}_${language}`], b[`${field}_${language}`]));
+}
+
+/** One peak from each region, in the order of the regions' names. */
+export function peakPerRegion(language) {
+  return alphabetically(new Map(PEAKS.map((peak) => [peak.region_en, peak])).values(), 'region', language);
+}
 
 export function hasStatus(peak, status, climbed) {
   return !status || climbed.has(peak.id) === (status === 'climbed');
@@ -15,7 +26,5 @@ export function listPeaks({ query, range, region, difficulty, status, sort }, { 
       hasStatus(peak, status, climbed),
   );
   if (sort === 'distance' && position) return byDistance(peaks, position);
-  if (sort !== 'name') return peaks;
-  const { compare } = new Intl.Collator(language);
-  return peaks.sort((a, b) => compare(a[`name_${language}`], b[`name_${language}`]));
+  return sort === 'name' ? alphabetically(peaks, 'name', language) : peaks;
 }

@@ -3,22 +3,22 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { DIFFICULTIES, PEAKS, RANGES } from '../../rules/catalogue.js';
+import { DIFFICULTIES, RANGES } from '../../rules/catalogue.js';
+import { peakPerRegion } from '../../rules/peak_filters.js';
 import { openSheet } from '../../state/overlays';
 import { changeFilters, useFilters } from '../../state/peak_filters';
 import { useMayLocate } from '../../state/position_hooks';
 import { useWording } from '../../state/use_wording';
 import { Chip, ChipRow } from './chip';
 
+// Each list is made on demand: the first use of a collator takes a fifth of the time that opening the tab may.
 function optionsByFilter({ t, own, language }) {
   const named = (group) => (value) => ({ value, label: t(`${group}.${value}`) });
-  const regions = new Map(PEAKS.map((peak) => [peak.region_en, own(peak, 'region')]));
-  const { compare } = new Intl.Collator(language);
   return {
-    range: RANGES.map((range) => ({ value: range.id, label: own(range, 'name') })),
-    region: [...regions].map(([value, label]) => ({ value, label })).sort((a, b) => compare(a.label, b.label)),
-    difficulty: DIFFICULTIES.map(named('difficulty')),
-    status: ['unclimbed', 'climbed'].map(named('status')),
+    range: () => RANGES.map((range) => ({ value: range.id, label: own(range, 'name') })),
+    region: () => peakPerRegion(language).map((peak) => ({ value: peak.region_en, label: own(peak, 'region') })),
+    difficulty: () => DIFFICULTIES.map(named('difficulty')),
+    status: () => ['unclimbed', 'climbed'].map(named('status')),
   };
 }
 
@@ -30,7 +30,7 @@ export const FilterChips = memo(function FilterChips() {
   const mayLocate = useMayLocate();
   const sort = filters.sort === 'distance' && !mayLocate ? 'elevation' : filters.sort;
 
-  const choose = (name, options, value) => () =>
+  const choose = (name, options, value) =>
     openSheet('options', {
       title: t(`filters.${name}`),
       options,
@@ -45,8 +45,8 @@ export const FilterChips = memo(function FilterChips() {
 
   return (
     <ChipRow>
-      {Object.entries(optionsByFilter(wording)).map(([name, options]) => {
-        const active = options.find(({ value }) => value === filters[name]);
+      {Object.entries(optionsByFilter(wording)).map(([name, listOptions]) => {
+        const active = filters[name] && listOptions().find(({ value }) => value === filters[name]);
         const look = active
           ? {
               active: true,
@@ -55,7 +55,7 @@ export const FilterChips = memo(function FilterChips() {
               icon: faXmark,
               onPress: () => changeFilters({ [name]: null }),
             }
-          : { label: t(`filters.${name}`), icon: faChevronDown, onPress: choose(name, options) };
+          : { label: t(`filters.${name}`), icon: faChevronDown, onPress: () => choose(name, listOptions()) };
         return <Chip key={name} testID={`filter-${name}`} {...look} />;
       })}
       <Chip
@@ -63,7 +63,7 @@ export const FilterChips = memo(function FilterChips() {
         label={t(`sort.${sort}`)}
         aria-label={`${t('filters.sort')}: ${t(`sort.${sort}`)}`}
         icon={faArrowDownWideShort}
-        onPress={choose('sort', sorts, sort)}
+        onPress={() => choose('sort', sorts, sort)}
       />
     </ChipRow>
   );

@@ -32,7 +32,7 @@ export function PeaksList() {
     <TabFrame>
       <FlatList
         data={peaks}
-        initialNumToRender={7}
+        initialNumToRender={6}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={

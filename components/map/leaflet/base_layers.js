@@ -2,6 +2,7 @@ import L from 'leaflet';
 import outline from '../../../assets/map/outline.json';
 import relief from '../../../assets/map/relief.jpg';
 import { RELIEF_CORNERS } from '../../../rules/camera.js';
+import { afterPaint } from '../../layout/after_paint.js';
 import { colours } from '../../palette.js';
 
 export const toLatLng = ({ lat, lon }) => L.latLng(lat, lon);
@@ -23,8 +24,7 @@ const reliefImage = Object.assign(new Image(), { src: relief.uri, alt: '' });
 /** The relief's cells are 3 km wide, so close up it would be a blur that looks like terrain. */
 const reliefOpacity = (zoom) => Math.min(1, Math.max(0, (12.5 - zoom) / 4));
 
-export function addBaseLayers(map) {
-  map.setMaxBounds(BOUNDS);
+function addRelief(map) {
   const shading = L.imageOverlay(reliefImage.cloneNode(), BOUNDS, { pane: 'tilePane' });
   const fade = () => {
     const opacity = reliefOpacity(map.getZoom());
@@ -33,10 +33,20 @@ export function addBaseLayers(map) {
   };
   map.on('zoomend', fade);
   fade();
+}
 
+function addOutline(map) {
   L.geoJSON(outline, {
     interactive: false,
     filter: ({ properties }) => properties.kind in STYLES,
     style: ({ properties }) => STYLES[properties.kind],
   }).addTo(map);
+}
+
+export function addBaseLayers(map) {
+  map.setMaxBounds(BOUNDS);
+  addRelief(map);
+  // Its 5,000 points take longer than all the markers, which should not wait for them.
+  const cancelOutline = afterPaint(() => addOutline(map));
+  map.on('unload', cancelOutline);
 }
