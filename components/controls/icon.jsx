@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '../pictures/svg';
 import { colours } from '../theme';
 
 /** Draws a Font Awesome icon. It is decoration: the control around it carries the name. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { PEAKS } from '../../rules/catalogue.js';
 import { colours } from '../theme';
+import { Path, Svg } from './svg';
 
 const SIZE = 84;
 

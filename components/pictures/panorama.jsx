@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { colours, surfaces } from '../theme';
+import { Circle, Path, Svg } from './svg';
 
 const { amber, green, greenInk, navy, teal, white } = colours;
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { colours, scalable } from '../theme';
+import { Circle, Svg } from './svg';
 
 const CIRCLE = { cx: 50, cy: 50, r: 45, fill: 'none', strokeWidth: 9 };
 const LENGTH = 2 * Math.PI * CIRCLE.r;

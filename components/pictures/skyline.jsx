@@ -1,6 +1,6 @@
-import Svg, { Path } from 'react-native-svg';
 import { PEAKS } from '../../rules/catalogue.js';
 import { colours } from '../theme';
+import { Path, Svg } from './svg';
 
 const STEP = 10;
 const WIDTH = (PEAKS.length + 1) * STEP;
