@@ -19,7 +19,11 @@ const withRoomForTheDiary = (config) =>
   });
 
 const systemText = ({ app }) => ({
-  ios: { CFBundleDisplayName: app.short_name, NSLocationWhenInUseUsageDescription: app.location_prompt },
+  ios: {
+    CFBundleDisplayName: app.short_name,
+    NSLocationWhenInUseUsageDescription: app.location_prompt,
+    NSMotionUsageDescription: app.motion_prompt,
+  },
   android: { app_name: app.short_name },
 });
 
@@ -32,7 +36,12 @@ module.exports = () =>
     userInterfaceStyle: 'light',
     icon: './assets/images/icon.png',
     locales: { en: systemText(en), bg: systemText(bg) },
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      // A phone's backup is the only other copy of a climb that has not synced.
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    },
     android: {
       package: APP_ID,
       adaptiveIcon: { foregroundImage: './assets/images/adaptive_icon.png', backgroundColor: NAVY },
@@ -54,10 +63,12 @@ module.exports = () =>
           locationWhenInUsePermission: en.app.location_prompt,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. expo-location links Core Motion, and the App Store refuses such a build without this text.
+          motionUsagePermission: en.app.motion_prompt,
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false }],
+      // Its backup rules would leave out the diary. A restored token cannot be decrypted, and reads as none.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       ['expo-splash-screen', { image: './assets/images/splash.png', imageWidth: 200, backgroundColor: NAVY }],
       ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
     ],

@@ -21,8 +21,9 @@ test('the app asks only for the permissions that it uses', () => {
   ]);
   assert.deepEqual(
     Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
-    ['NSLocationWhenInUseUsageDescription'],
+    ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
   );
+  assert.match(ios.infoPlist.NSMotionUsageDescription, /does not use/);
 });
 
 test('it has its ids, its pictures, and the location prompt in both languages', () => {
@@ -35,6 +36,20 @@ test('it has its ids, its pictures, and the location prompt in both languages', 
 
 test('Android’s storage has room for a whole diary', () => {
   assert.equal(android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value, '512');
+});
+
+test('the diary is in each phone’s own backup', () => {
+  const application = android.manifest.manifest.application[0].$;
+  assert.equal(ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+  assert.deepEqual(
+    Object.entries(application).filter(([name]) => /backup|dataExtraction/i.test(name)),
+    [['android:allowBackup', 'true']],
+  );
+});
+
+test('Android’s own dialogs are light, like the app', () => {
+  const style = android.strings.resources.string.find(({ $ }) => $.name === 'expo_system_ui_user_interface_style');
+  assert.equal(style._, 'light');
 });
 
 test('the Maps key reaches both platforms, and the app knows whether it has one', () => {
