@@ -1,8 +1,11 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import { colours, surfaces, typeScale } from '../theme';
 import { Words } from './words';
 
 export function Problem({ children }) {
+  // Only a browser speaks an alert by itself.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(children), [children]);
   return (
     <Words role="alert" kind="smallStrong" colour="darkRed">
       {children}

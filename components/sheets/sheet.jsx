@@ -33,13 +33,13 @@ export function Sheet({ title, tall, onClose, children }) {
 
   return (
     <Layer label={title} onClose={onClose} onPressOutside={() => hasArrived.current && onClose()}>
-      <GestureHandlerRootView
+      <View
         testID="sheet-room"
         style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         {/* The library ignores a new height that comes mid-animation, as the keyboard's can. So we size its box instead. */}
-        <View style={{ height: Math.min(room, headerHeight + contentHeight) }}>
+        <GestureHandlerRootView style={{ height: Math.min(room, headerHeight + contentHeight) }}>
           <Drawer
             snapPoints={WHOLE_BOX}
             enableDynamicSizing={false}
@@ -61,8 +61,8 @@ export function Sheet({ title, tall, onClose, children }) {
               <CrampedContext value={isCramped}>{children}</CrampedContext>
             </View>
           </Drawer>
-        </View>
-      </GestureHandlerRootView>
+        </GestureHandlerRootView>
+      </View>
     </Layer>
   );
 }
@@ -83,6 +83,7 @@ export function SheetScroll({ contentStyle, ...rest }) {
 export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
 
 const styles = StyleSheet.create({
+  // A plain view, because on Android the gesture root ignores pointerEvents and would take the scrim's taps.
   room: { flex: 1, justifyContent: 'flex-end', overflow: CLIP, pointerEvents: 'box-none' },
   body: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { flexGrow: 1, flexShrink: 1 },

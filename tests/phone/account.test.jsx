@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { PixelRatio, Platform } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { newEmail } from '../support/samples.js';
 import {
@@ -41,6 +41,7 @@ test('sign-in explains a bad address, no connection and a wrong code, and takes 
   const code = world.server.mailbox.codeFor(email);
   await type('code-input', code === '000000' ? '111111' : '000000');
   expect(await screen.findByText('That code is wrong or has expired')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('That code is wrong or has expired');
   await type('code-input', `${code.slice(0, 3)} ${code.slice(3)}`);
   expect(await screen.findByTestId('progress-count')).toBeOnTheScreen();
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
