@@ -1,4 +1,7 @@
 /** A phone scales text by the system's setting on its own. */
 export const scalable = (points) => points;
 
+/** A phone caps it by the `maxFontSizeMultiplier` prop, not by a style. */
+export const capped = (fontSize) => fontSize;
+
 export const CLIP = 'hidden';

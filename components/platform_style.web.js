@@ -1,5 +1,8 @@
 /** In rem, so that text follows the browser's font size setting. */
 export const scalable = (points) => `${points / 16}rem`;
 
+/** A `scalable` size that stops growing at `maxScale` times its usual size. */
+export const capped = (fontSize, maxScale) => `min(${fontSize}, ${parseFloat(fontSize) * 16 * maxScale}px)`;
+
 /** A browser scrolls a "hidden" box to reach a focused field, which would leave a sliding sheet out of place. */
 export const CLIP = 'clip';

@@ -1,7 +1,7 @@
 import { colours } from './palette.js';
-import { CLIP, scalable } from './platform_style';
+import { capped, CLIP, scalable } from './platform_style';
 
-export { CLIP, colours, scalable };
+export { capped, CLIP, colours, scalable };
 
 export const difficultyColours = {
   easy: { fill: colours.paleGreen, ink: colours.greenInk },

@@ -16,5 +16,5 @@ export const hasNamesake = ({ name_en }) => peaks.filter((peak) => peak.name_en 
 /** The mountain's name, or null where it would only repeat the peak's. */
 export function mountainOf(peak, language) {
   const mountain = peak[`mountain_${language}`];
-  return mountain === peak[`name_${language}`] ? null : mountain;
+  return peak[`name_${language}`].endsWith(mountain) ? null : mountain;
 }

@@ -35,7 +35,7 @@ export function BadgeCard({ achievement }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { ...tileShape, gap: 6 },
+  tile: { ...tileShape, gap: 6, paddingHorizontal: 8 },
   locked: { backgroundColor: colours.ground, borderColor: colours.paleRock },
   disc: { padding: 13, borderRadius: 32, backgroundColor: colours.rule },
   golden: { backgroundColor: colours.amber },

@@ -42,10 +42,12 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
           <Words kind="small" colour="muted" numberOfLines={1} style={styles.notes}>
             {firstLine}
           </Words>
-          <Icon {...mark} size={14} />
-          <Words kind="tiny" colour={mark.colour}>
-            {state}
-          </Words>
+          <View style={styles.state}>
+            <Icon {...mark} size={14} />
+            <Words kind="tiny" colour={mark.colour}>
+              {state}
+            </Words>
+          </View>
         </View>
         {reason && (
           <Words kind="small" colour="darkRed">
@@ -60,6 +62,8 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
 const styles = StyleSheet.create({
   card: { ...surfaces.row, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 9 },
   entry: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  notes: { flex: 1, marginRight: 4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  // With large text the state moves to a line of its own, rather than leave the notes two letters.
+  notes: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

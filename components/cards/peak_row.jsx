@@ -18,18 +18,22 @@ export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onCh
     <Tappable testID={testID} onPress={() => onChoose(peak)} style={styles.row}>
       <StatusMark climbed={climbed} />
       <View style={styles.lines}>
-        <View style={[styles.line, styles.wrapping]}>
+        <View style={styles.line}>
           <Words kind="name" style={styles.shrinking}>
             {name}
           </Words>
-          {route && <Words kind="strong">{route.distance}</Words>}
+          {route && (
+            <Words kind="strong" style={styles.end}>
+              {route.distance}
+            </Words>
+          )}
         </View>
         <View style={styles.line}>
           <Words kind="small" colour="muted" style={styles.shrinking}>
             {facts}
           </Words>
           {route && (
-            <Words kind="small" colour="muted">
+            <Words kind="small" colour="muted" style={styles.end}>
               {route.point}
             </Words>
           )}
@@ -49,7 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colours.rule,
   },
   lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 8 },
-  wrapping: { flexWrap: 'wrap' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  end: { marginLeft: 'auto' },
   shrinking: { flexShrink: 1 },
 });

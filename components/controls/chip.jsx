@@ -4,12 +4,12 @@ import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Words } from './words';
 
-export function Chip({ label, active, icon, ...rest }) {
+export function Chip({ label, active, icon, maxScale, ...rest }) {
   const ink = active ? 'white' : 'navy';
   return (
     <Tappable aria-label={label} style={styles.target} {...rest}>
       <View style={[styles.pill, active && styles.active]}>
-        <Words kind={active ? 'smallStrong' : 'small'} colour={ink} style={styles.label}>
+        <Words kind={active ? 'smallStrong' : 'small'} colour={ink} maxScale={maxScale} style={styles.label}>
           {label}
         </Words>
         {icon && <Icon shape={icon} size={13} colour={ink} />}
@@ -23,7 +23,7 @@ export function ChipRow({ style, ...rest }) {
 }
 
 /** One choice among `options`, each `{ value, label, testID }`. */
-export function ChipChoice({ label, options, value, onChoose, style }) {
+export function ChipChoice({ label, options, value, onChoose, maxScale, style }) {
   return (
     <ChipRow role="radiogroup" aria-label={label} style={style}>
       {options.map((option) => (
@@ -33,6 +33,7 @@ export function ChipChoice({ label, options, value, onChoose, style }) {
           aria-checked={option.value === value}
           active={option.value === value}
           label={option.label}
+          maxScale={maxScale}
           testID={option.testID}
           onPress={() => onChoose(option.value)}
         />

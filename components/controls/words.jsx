@@ -1,9 +1,18 @@
 import { Text } from 'react-native';
-import { colours, typeScale } from '../theme';
+import { capped, colours, typeScale } from '../theme';
 
-/** All the app's text. `kind` is a key of the type scale, and `colour` a key of the palette. */
-export function Words({ kind = 'body', colour = 'ink', centred, style, ...rest }) {
+/**
+ * All the app's text. `kind` is a key of the type scale, and `colour` a key of the palette. It follows the hiker's
+ * text size, up to `maxScale` where it cannot scroll.
+ */
+export function Words({ kind = 'body', colour = 'ink', centred, maxScale, style, ...rest }) {
+  const type = typeScale[kind];
+  const limit = maxScale && { fontSize: capped(type.fontSize, maxScale) };
   return (
-    <Text style={[typeScale[kind], { color: colours[colour] }, centred && { textAlign: 'center' }, style]} {...rest} />
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[type, limit, { color: colours[colour] }, centred && { textAlign: 'center' }, style]}
+      {...rest}
+    />
   );
 }

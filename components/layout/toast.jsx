@@ -6,6 +6,8 @@ import { Words } from '../controls/words';
 import { colours, GUTTER, surfaces } from '../theme';
 
 const SHOWN_MS = 3500;
+// Any larger, and it would hide the search box that follows "Save and log another".
+const LARGEST_SCALE = 1.3;
 
 /** At the top, where no sheet or keyboard can cover it. */
 export function Toast() {
@@ -23,7 +25,7 @@ export function Toast() {
     <View role="status" style={[styles.place, { top: top + 8 }]}>
       {toast && (
         <View testID="toast" style={styles.toast}>
-          <Words kind="strong" colour="white" centred>
+          <Words kind="strong" colour="white" centred maxScale={LARGEST_SCALE}>
             {toast.text}
           </Words>
         </View>

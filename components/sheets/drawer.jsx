@@ -5,6 +5,8 @@ import { Words } from '../controls/words';
 import { colours, GUTTER, surfaces, TOUCH } from '../theme';
 
 const MOTION = { duration: 220 };
+// Any larger, and the header would leave the content no room.
+const HEADER_SCALE = 1.3;
 
 // The library takes a component, not an element, for the part that drags; the context gives it the current header.
 const HeaderContext = createContext(null);
@@ -23,11 +25,11 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Words role="heading" aria-level={2} kind="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+          <Words role="heading" aria-level={2} kind="title" maxScale={HEADER_SCALE}>
             {title}
           </Words>
           {line && (
-            <Words kind="small" colour="muted">
+            <Words kind="small" colour="muted" maxScale={HEADER_SCALE}>
               {line}
             </Words>
           )}
@@ -67,7 +69,5 @@ const styles = StyleSheet.create({
   handle: { paddingTop: 8, paddingBottom: 4 },
   grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colours.rock },
   header: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
-  // Large already; at twice this size the header would leave the content no room.
-  title: { fontSize: 22 },
   titles: { flex: 1 },
 });
