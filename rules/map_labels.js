@@ -1,6 +1,6 @@
 import { screenPoint } from './camera.js';
 
-const LABEL_HEIGHT = 15;
+export const LINE_HEIGHT = 15;
 
 const boxAt = ({ x, y }, { left, top, width, height }) => ({ left: x + left, top: y + top, width, height });
 
@@ -14,14 +14,15 @@ const overlap = (a, b) =>
 const widthOf = (text) => Math.ceil(text.length * 6.4 + (text.match(/[A-ZА-Яmwмтшщжфю]/g)?.length ?? 0) * 3 + 2);
 
 function sidesOf({ text, radius }) {
-  const width = widthOf(text);
-  const [middle, level] = [-width / 2, -LABEL_HEIGHT / 2];
+  const lines = text.split('\n');
+  const [width, height] = [Math.max(...lines.map(widthOf)), lines.length * LINE_HEIGHT];
+  const [middle, level] = [-width / 2, -height / 2];
   return [
     { left: middle, top: radius, align: 'center' },
     { left: radius + 1, top: level, align: 'left' },
-    { left: middle, top: -radius - LABEL_HEIGHT, align: 'center' },
+    { left: middle, top: -radius - height, align: 'center' },
     { left: -radius - 1 - width, top: level, align: 'right' },
-  ].map((side) => ({ ...side, width, height: LABEL_HEIGHT }));
+  ].map((side) => ({ ...side, width, height }));
 }
 
 const symbolBox = ({ radius }, point) =>

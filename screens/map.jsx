@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterPaint } from '../components/layout/after_paint';
 import { useSize } from '../components/layout/use_size';
+import { controlBoxes } from '../components/map/control_layout';
 import { MapControls } from '../components/map/map_controls';
 import { MapSheet } from '../components/map/map_sheet';
 import { PeakMap } from '../components/map/peak_map';
@@ -25,6 +27,12 @@ function MeasuredMap({ size, isHidden, route, navigation }) {
   const { renderer, toggle } = useRenderer();
   const plan = useMapPlan({ sheet, renderer });
   const { camera, pin } = plan;
+  const statusBar = useSafeAreaInsets().top;
+  const buttonCount = toggle ? 3 : 2;
+  const covered = useMemo(
+    () => controlBoxes(sheet.mapSize, { statusBar, buttonCount }),
+    [sheet.mapSize, statusBar, buttonCount],
+  );
 
   const requested = findPeak(route.params?.peak);
   const reveal = useEffectEvent(() => {
@@ -41,6 +49,7 @@ function MeasuredMap({ size, isHidden, route, navigation }) {
         <PeakMap
           renderer={renderer}
           size={sheet.mapSize}
+          covered={covered}
           goal={camera.goal}
           peaks={plan.peaks}
           selectedId={plan.selected?.id ?? pin?.id}

@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { screenPoint } from '../../rules/camera.js';
+import { PEAKS } from '../../rules/catalogue.js';
+import { LINE_HEIGHT } from '../../rules/map_labels.js';
 import { colours, fonts } from '../theme';
-import { stackOrder } from './marker_art.js';
 
 const IMAGES = {
   me: require('../../assets/images/markers/me.png'),
@@ -15,6 +16,10 @@ const IMAGES = {
 };
 const CENTRED = { x: 0.5, y: 0.5 };
 
+// On Android, react-native-maps 1.27 loses track of its markers when one is inserted among the others or changes its
+// zIndex. So every marker that can appear is always there, in this order, and is transparent while it is not wanted.
+const SLOTS = [...[...PEAKS].reverse(), ...['me', 'pin'].map((id) => ({ id, lat: 0, lon: 0 }))];
+
 const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 const toPlace = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 const toCamera = (view) => ({ center: toCoordinate(view), zoom: view.zoom, heading: 0, pitch: 0, altitude: 0 });
@@ -23,11 +28,11 @@ const toCamera = (view) => ({ center: toCoordinate(view), zoom: view.zoom, headi
 function Names({ labels, camera, size }) {
   return (
     <View aria-hidden style={styles.names}>
-      {labels.map(({ id, text, box, ...place }) => {
+      {labels.map(({ text, box, ...place }) => {
         const { x, y } = screenPoint(place, camera, size);
         const position = { left: x + box.left, top: y + box.top, width: box.width, textAlign: box.align };
         return (
-          <Text key={id} allowFontScaling={false} numberOfLines={1} style={[styles.name, position]}>
+          <Text key={text} allowFontScaling={false} style={[styles.name, position]}>
             {text}
           </Text>
         );
@@ -38,14 +43,15 @@ function Names({ labels, camera, size }) {
 
 export function GoogleMap({ view, camera, size, markers, labels, name, interactive, onRest, onTap, onHold }) {
   const map = useRef(null);
-  const [ready, setReady] = useState(false);
+  // Android builds its map anew each time the screen comes back, and drops a move that is asked for before that.
+  const [timesReady, setTimesReady] = useState(0);
   const [moving, setMoving] = useState(false);
   const [initialCamera] = useState(() => toCamera(view));
 
   const travel = useEffectEvent(() => map.current.animateCamera(toCamera(view), { duration: 300 }));
   useEffect(() => {
-    if (ready) travel();
-  }, [ready, view.serial]);
+    if (timesReady > 0) travel();
+  }, [timesReady, view.serial]);
 
   async function rest() {
     // The event's region is a bounding box, whose middle is not the camera's centre in Mercator.
@@ -74,25 +80,28 @@ export function GoogleMap({ view, camera, size, markers, labels, name, interacti
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         showsMyLocationButton={false}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => setTimesReady((times) => times + 1)}
         onRegionChangeStart={() => setMoving(true)}
         onRegionChangeComplete={rest}
         onPress={tap}
         onPoiClick={tap}
         onLongPress={({ nativeEvent }) => onHold(toPlace(nativeEvent.coordinate))}
       >
-        {markers.map((marker) => (
-          <Marker
-            key={marker.id}
-            testID={interactive && marker.isPeak ? `marker-${marker.id}` : undefined}
-            accessibilityLabel={marker.name}
-            coordinate={toCoordinate(marker)}
-            image={IMAGES[marker.art]}
-            anchor={CENTRED}
-            zIndex={stackOrder(marker.art)}
-            onPress={() => onTap(marker)}
-          />
-        ))}
+        {SLOTS.map((slot, index) => {
+          const marker = markers.find(({ id }) => id === slot.id);
+          return (
+            <Marker
+              key={slot.id}
+              testID={interactive && marker?.isPeak ? `marker-${slot.id}` : undefined}
+              coordinate={toCoordinate(marker ?? slot)}
+              image={IMAGES[marker?.art ?? 'unclimbed']}
+              opacity={marker ? 1 : 0}
+              anchor={CENTRED}
+              zIndex={index}
+              onPress={() => onTap(marker ?? slot)}
+            />
+          );
+        })}
       </MapView>
       {!moving && <Names labels={labels} camera={camera} size={size} />}
     </>
@@ -106,6 +115,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     fontFamily: fonts.bold,
     fontSize: 12,
+    lineHeight: LINE_HEIGHT,
     color: colours.ink,
     textShadowColor: colours.white,
     textShadowRadius: 3,

@@ -7,8 +7,11 @@ import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { ChipChoice } from '../controls/chip';
 import { surfaces } from '../theme';
+import { BUTTONS, CHIPS } from './control_layout';
 
 const STATUSES = [null, 'unclimbed', 'climbed'];
+// Any larger, and the chips would wrap and cover a small phone's map.
+const CHIP_SCALE = 1.15;
 
 export function MapControls({ plan, renderer, onSwitch }) {
   const { t } = useWording();
@@ -25,7 +28,8 @@ export function MapControls({ plan, renderer, onSwitch }) {
         options={options}
         value={plan.status}
         onChoose={plan.filter}
-        style={[styles.chips, { top: top + 6 }]}
+        maxScale={CHIP_SCALE}
+        style={[styles.chips, { top: top + CHIPS.top }]}
       />
       <View style={styles.buttons}>
         {onSwitch && (
@@ -51,7 +55,7 @@ export function MapControls({ plan, renderer, onSwitch }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { position: 'absolute', left: 10, right: 10 },
-  buttons: { position: 'absolute', right: 10, bottom: 22, gap: 8, pointerEvents: 'box-none' },
+  chips: { position: 'absolute', left: CHIPS.side, right: CHIPS.side },
+  buttons: { position: 'absolute', ...BUTTONS, pointerEvents: 'box-none' },
   round: { ...surfaces.row, ...surfaces.floating, borderRadius: 22 },
 });

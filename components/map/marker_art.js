@@ -15,14 +15,14 @@ function art(radius, shapes) {
   return { radius, svg };
 }
 
-/** Each is centred on its place. Later ones are drawn over earlier ones. */
+/** Each is centred on its place. The bundled map draws later ones over earlier ones. */
 export const MARKER_ART = {
+  unclimbed: art(12, summit),
+  climbed: art(12, tick),
   me: art(
     16,
     `<circle r="16" fill="${navy}" fill-opacity="0.2"/><circle r="7" fill="#1565d8" stroke="${white}" stroke-width="2.5"/>`,
   ),
-  unclimbed: art(12, summit),
-  climbed: art(12, tick),
   pin: art(
     14,
     `<circle r="9" fill="${white}" fill-opacity="0.8" stroke="${colours.darkRed}" stroke-width="3"/>
@@ -31,5 +31,3 @@ export const MARKER_ART = {
   unclimbed_selected: art(20, `${halo}<g transform="translate(0 -1.5) scale(1.1)">${summit}</g>`),
   climbed_selected: art(20, `${halo}<g transform="scale(1.15)">${tick}</g>`),
 };
-
-export const stackOrder = (artName) => Object.keys(MARKER_ART).indexOf(artName);

@@ -12,26 +12,34 @@ import { labelsOf, markersOf } from './scene';
 const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false, bounces: false, contentInsetAdjustmentBehavior: 'never' };
 
 const ignore = () => {};
+const NO_BOXES = [];
 
 /**
  * The map, drawn by either renderer. It goes to the camera `goal` whenever `goal.serial` changes, and reports where
- * it comes to rest. Without `onTap` it is a still picture.
+ * it comes to rest. Names keep out of the `covered` boxes. Without `onTap` it is a still picture.
  */
-export function PeakMap({ renderer, size, goal, peaks, selectedId, me, pin, onRest = ignore, onTap, onHold = ignore }) {
+export function PeakMap({ renderer, size, covered = NO_BOXES, goal, peaks, selectedId, me, pin, ...handlers }) {
+  const { onRest = ignore, onTap, onHold = ignore } = handlers;
   const wording = useWording();
   const climbed = useClimbed();
   const [rested, setRested] = useState(null);
   const isBundled = renderer === 'bundled';
   // Once a goal is reached the map's own place counts, so the other renderer would open on the same view.
   const wanted = rested?.serial === goal.serial ? rested : goal;
-  const view = isBundled ? { ...wanted, ...keepOnBundledMap(wanted, size) } : wanted;
+  const view = useMemo(
+    () => (isBundled ? { ...wanted, ...keepOnBundledMap(wanted, size) } : wanted),
+    [isBundled, wanted, size],
+  );
   const camera = rested ?? view;
 
   const markers = useMemo(
     () => markersOf({ peaks, climbed, selectedId, me, pin }, wording),
     [peaks, climbed, selectedId, me, pin, wording],
   );
-  const labels = labelsOf({ peaks, markers, selectedId, camera, size, withTowns: isBundled }, wording);
+  const labels = useMemo(
+    () => labelsOf({ markers, selectedId, camera, size, covered, withTowns: isBundled }, wording),
+    [markers, selectedId, camera, size, covered, isBundled, wording],
+  );
 
   const shared = {
     view,

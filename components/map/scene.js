@@ -15,8 +15,8 @@ const TOWNS_FIRST_ZOOM = 9;
 const LARGE_TOWN = 60000;
 const CREDIT = { width: 170, height: 16 };
 
-/** What both renderers draw: `{ id, lat, lon, art, name, isPeak }` for each marker. */
-export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName, metres }) {
+/** What both renderers draw. A marker's `name` is for screen readers, and a peak's `text` is written beside it. */
+export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, own, fullName, metres }) {
   const spots = [
     me && { id: 'me', art: 'me', lat: me.lat, lon: me.lon, name: t('map.you') },
     pin && { id: 'pin', art: 'pin', lat: pin.lat, lon: pin.lon, name: t('map.pin') },
@@ -30,6 +30,7 @@ export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName
         lon: peak.lon,
         art: peak.id === selectedId ? `${status}_selected` : status,
         name: `${fullName(peak)}, ${metres(peak.elevation_m)}, ${t(`peak.${status}`)}`,
+        text: hasNamesake(peak) ? `${own(peak, 'name')}\n(${own(peak, 'mountain')})` : own(peak, 'name'),
         isPeak: true,
       };
     }),
@@ -37,27 +38,25 @@ export function markersOf({ peaks, climbed, selectedId, me, pin }, { t, fullName
   ];
 }
 
-/** The names that fit in this view. The selected peak's comes first; higher peaks and larger towns beat the others. */
-export function labelsOf({ peaks, markers, selectedId, camera, size, withTowns }, { own, fullName }) {
-  const place = (kind, radius) => (spot) => ({
-    id: `${kind}-${spot.id ?? spot.name_en}`,
-    kind,
-    lat: spot.lat,
-    lon: spot.lon,
-    text: hasNamesake(spot) ? fullName(spot) : own(spot, 'name'),
-    radius,
-  });
-  const marked = markers
-    .map((marker, index) => ({
-      ...place('peak', MARKER_ART[marker.art].radius)(peaks[index] ?? marker),
+/**
+ * The names that fit in this view, clear of the `covered` boxes. The selected peak's comes first; higher peaks and
+ * larger towns beat the others.
+ */
+export function labelsOf({ markers, selectedId, camera, size, covered, withTowns }, { own }) {
+  const [foremost, ...rest] = [...markers]
+    .sort((a, b) => (b.id === selectedId) - (a.id === selectedId))
+    .map(({ lat, lon, text, art }) => ({
+      kind: 'peak',
+      lat,
+      lon,
+      text,
+      radius: MARKER_ART[art].radius,
       isMarker: true,
-      first: marker.id === selectedId,
-    }))
-    .sort((a, b) => b.first - a.first);
+    }));
+  const place = (kind, radius) => (spot) => ({ kind, lat: spot.lat, lon: spot.lon, text: own(spot, 'name'), radius });
   const shownTowns = towns.filter((town) => camera.zoom >= EVERY_TOWN_ZOOM || town.population >= LARGE_TOWN);
-  const creditLine = { left: size.width - CREDIT.width, top: size.height - CREDIT.height, ...CREDIT };
   const geography = withTowns ? [...shownTowns.map(place('town', 3)), ...COUNTRIES.map(place('country', 0))] : [];
-  const [foremost, rest] = [marked.slice(0, 1), marked.slice(1)];
-  const inOrder = camera.zoom >= TOWNS_FIRST_ZOOM ? [...foremost, ...geography, ...rest] : [...marked, ...geography];
-  return placeLabels(inOrder, camera, size, [creditLine]);
+  const others = camera.zoom >= TOWNS_FIRST_ZOOM ? [...geography, ...rest] : [...rest, ...geography];
+  const creditLine = { left: size.width - CREDIT.width, top: size.height - CREDIT.height, ...CREDIT };
+  return placeLabels(foremost ? [foremost, ...others] : others, camera, size, [creditLine, ...covered]);
 }

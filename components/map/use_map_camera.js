@@ -1,21 +1,22 @@
 import { useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BULGARIA_CORNERS, fitCamera } from '../../rules/camera.js';
 import { changeSetting, useSettings } from '../../state/settings';
+import { BUTTONS_WIDTH, chipsHeight } from './control_layout';
 
-/** Room for the chips above and the buttons at the side. */
-const MARGINS = { top: 72, right: 40, bottom: 36, left: 36 };
-const COUNTRY_MARGINS = { top: 48, right: 8, bottom: 16, left: 12 };
-
-const bulgaria = (size) => fitCamera(BULGARIA_CORNERS, size, COUNTRY_MARGINS);
-
-function firstView(size) {
+function lastView() {
   const { last_map_region, location_permission } = useSettings.getState();
-  return (location_permission !== 'denied' && last_map_region) || bulgaria(size);
+  return location_permission === 'denied' ? null : last_map_region;
 }
 
 /** Where the map is, and where it has been asked to go. */
 export function useMapCamera(firstSize) {
-  const [goal, setGoal] = useState(() => ({ ...firstView(firstSize), serial: 0 }));
+  const chips = chipsHeight(useSafeAreaInsets().top);
+  const markerMargins = { top: chips + 16, right: BUTTONS_WIDTH + 14, bottom: 36, left: 36 };
+  // The country's north and east hold no peaks, so they may lie under the controls.
+  const bulgaria = (size) => fitCamera(BULGARIA_CORNERS, size, { top: chips - 8, right: 18, bottom: 16, left: 12 });
+
+  const [goal, setGoal] = useState(() => ({ ...(lastView() ?? bulgaria(firstSize)), serial: 0 }));
   const current = useRef(goal);
   const goTo = ({ lat, lon, zoom }) => setGoal(({ serial }) => ({ lat, lon, zoom, serial: serial + 1 }));
 
@@ -23,7 +24,7 @@ export function useMapCamera(firstSize) {
     goal,
     goTo,
     current: () => current.current,
-    fit: (places, size) => goTo(fitCamera(places, size, MARGINS)),
+    fit: (places, size) => goTo(fitCamera(places, size, markerMargins)),
     showBulgaria: (size) => goTo(bulgaria(size)),
     onRest(camera) {
       current.current = camera;

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { chipsHeight } from './control_layout';
 
 const [LOWERED, RESTING, RAISED] = [0, 1, 2];
-const CHIPS_HEIGHT = 56;
 
 /**
  * The three heights of the map's sheet. The map ends where the sheet begins, so its centre is always in sight,
@@ -13,10 +13,10 @@ export function useSheetStops({ width, height }) {
   const [index, setIndex] = useState(RESTING);
   const [headerHeight, setHeaderHeight] = useState(64);
   const stops = useMemo(() => {
-    const raised = height - top - CHIPS_HEIGHT;
+    const raised = height - chipsHeight(top);
     return [headerHeight, Math.max(height * 0.45, Math.min(headerHeight + 190, height * 0.6)), raised].map(Math.round);
   }, [height, top, headerHeight]);
-  const mapSizeAt = (stop) => ({ width, height: height - stops[stop] });
+  const mapSizes = useMemo(() => stops.map((stop) => ({ width, height: height - stop })), [stops, width, height]);
 
   return {
     stops,
@@ -27,8 +27,8 @@ export function useSheetStops({ width, height }) {
     screenHeight: height,
     isLowered: index === LOWERED,
     isRaised: index === RAISED,
-    mapSize: mapSizeAt(Math.min(index, RESTING)),
-    restingMapSize: mapSizeAt(RESTING),
+    mapSize: mapSizes[Math.min(index, RESTING)],
+    restingMapSize: mapSizes[RESTING],
     rest: () => setIndex(RESTING),
     toggle: () => setIndex(index === RESTING ? RAISED : RESTING),
   };

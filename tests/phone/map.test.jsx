@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BULGARIA_CORNERS, screenPoint } from '../../rules/camera.js';
 import { findPeak, PEAKS } from '../../rules/catalogue.js';
 import { referenceKm, referenceOrder } from '../support/reference_distance.js';
@@ -34,9 +35,9 @@ const markerArt = (peakId) => /(\w+)\.png/.exec(screen.getByTestId(`marker-${pea
 const onMap = (event, nativeEvent) =>
   act(async () => fireEvent(screen.getByTestId('google-map'), event, { nativeEvent }));
 
-async function openMap() {
+async function openMap(height = 700) {
   await tap('tab-map');
-  await act(async () => layOut(screen.getByTestId('map-screen'), 390, 700));
+  await act(async () => layOut(screen.getByTestId('map-screen'), 390, height));
   if (screen.queryByTestId('google-map')) await onMap('mapReady');
   await screen.findByTestId('near-list');
 }
@@ -168,6 +169,42 @@ test('with no permission, a held spot or a peak becomes the origin, and the chip
   expect(screen.getByTestId('pin-notice')).toHaveTextContent(/Distances are from Ruy/);
   await tap('back-to-me');
   expect(screen.getByTestId('location-notice')).toBeOnTheScreen();
+});
+
+test('Google’s markers are never inserted, removed or restacked, which its Android view cannot follow', async () => {
+  const children = () => screen.getByTestId('google-map').props.children;
+  const stack = () => children().map(({ key, props }) => [key, props.zIndex]);
+  const shown = () =>
+    children()
+      .filter(({ props }) => props.opacity === 1)
+      .map(({ key }) => key);
+  hardware.permission = 'granted';
+  await launchSignedIn(['ruy']);
+  await openMap();
+  const first = stack();
+  expect(shown()).toHaveLength(39);
+
+  await walkTo(SOFIA);
+  await onMap('longPress', { coordinate: coordinate(TRAN) });
+  await tap('map-climbed');
+  await tap('near-row-ruy');
+  expect([stack(), shown()]).toEqual([first, ['ruy', 'me', 'pin']]);
+});
+
+test('fitting all 39 keeps them clear of a tall status bar, the chips and the buttons', async () => {
+  const insets = jest.mocked(useSafeAreaInsets);
+  const usual = insets.getMockImplementation();
+  insets.mockImplementation(() => ({ top: 59, right: 0, bottom: 34, left: 0 }));
+  await launchSignedIn();
+  await openMap(500);
+  await tap('fit-all');
+  insets.mockImplementation(usual);
+  const { center, zoom } = hardware.camera;
+  const aboveSheet = { width: 390, height: 246 };
+  const points = PEAKS.map((peak) =>
+    screenPoint(peak, { lat: center.latitude, lon: center.longitude, zoom }, aboveSheet),
+  );
+  expect(points.filter(({ x, y }) => y < 59 + 50 + 12 || x > 390 - 54 - 12)).toEqual([]);
 });
 
 test('on a summit, Home and the map offer to log it, once', async () => {

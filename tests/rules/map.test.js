@@ -64,8 +64,14 @@ test('case 13: a tap on a pile names every peak in it, and up close only one', (
   assert.deepEqual(peaksUnderTap(PEAKS, { lat: 43.5, lon: 27 }, 7), []);
 });
 
-test('names cover no marker and no other name, and close up every peak in view has one', () => {
-  const places = PEAKS.map(({ lat, lon, name_bg }) => ({ lat, lon, text: name_bg, radius: 12, isMarker: true }));
+test('names cover no marker, no control and no other name, and close up every peak in view has one', () => {
+  const places = PEAKS.map(({ lat, lon, name_bg }) => ({
+    lat,
+    lon,
+    text: name_bg.replace(' ', '\n'),
+    radius: 12,
+    isMarker: true,
+  }));
   const apart = (a, b) =>
     a.x + a.width <= b.x || b.x + b.width <= a.x || a.y + a.height <= b.y || b.y + b.height <= a.y;
   fc.assert(
@@ -75,11 +81,15 @@ test('names cover no marker and no other name, and close up every peak in view h
         const { x, y } = screenPoint(place, camera, size);
         return { x: x + left, y: y + top, width, height };
       };
-      const labels = placeLabels(places, camera, size);
+      const control = { left: 0, top: 0, width: size.width, height: 50 };
+      const labels = placeLabels(places, camera, size, [control]);
+      assert.ok(labels.every(({ text, box }) => box.height === (text.includes('\n') ? 30 : 15)));
       const names = labels.map((label) => boxOf(label, label.box));
       const markers = places.map((place) => boxOf(place, { left: -12, top: -12, width: 24, height: 24 }));
       for (const name of names)
-        assert.ok([...names, ...markers].every((other) => other === name || apart(name, other)));
+        assert.ok(
+          [...names, ...markers, { x: 0, y: 0, ...control }].every((other) => other === name || apart(name, other)),
+        );
       assert.ok(zoom < 11 || labels.some(({ lat }) => lat === centre.lat));
     }),
     SEEDED,

@@ -22,7 +22,7 @@
   position: absolute;
   font: 12px/15px var(--regular);
   color: var(--muted);
-  white-space: nowrap;
+  white-space: pre;
   text-shadow:
     1px 0 1px white,
     -1px 0 1px white,

@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { MARKER_ART, stackOrder } from '../marker_art.js';
+import { MARKER_ART } from '../marker_art.js';
 import { toLatLng } from './base_layers.js';
 
 /** Returns a function that makes the map show exactly these items, and rebuilds only those that have changed. */
@@ -25,7 +25,7 @@ export function markerLayers(map, { interactive, onTap }) {
       interactive: tappable,
       keyboard: tappable,
       bubblingMouseEvents: true,
-      zIndexOffset: stackOrder(marker.art) * 10000,
+      zIndexOffset: Object.keys(MARKER_ART).indexOf(marker.art) * 10000,
     }).addTo(map);
 
     const element = layer.getElement();
