@@ -1,71 +1,19 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import axe from 'axe-core';
 import { browserTest } from '../support/browser_test.js';
+import { faultsAlong } from '../support/page_faults.js';
 import { tour } from '../support/tour.js';
 
-const OWN_NAMES =
-  /English|OpenStreetMap|ODbL|GeoNames|CC BY|Natural Earth|Font Awesome Free|Sofia Sans|OFL|\S+@example\.com/g;
+const faultsOnTour = (world, options) => faultsAlong((atStop) => tour(world, options, atStop), options.language);
 
-async function seriousFaults(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
-}
-
-const wordsOn = (page) =>
-  page.evaluate(() =>
-    [
-      document.title,
-      document.body.innerText,
-      ...[...document.querySelectorAll('[aria-label], [placeholder]')].flatMap((element) => [
-        element.ariaLabel,
-        element.placeholder,
-      ]),
-    ].join(' '),
-  );
-
-const textPastTheEdge = (page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('div[dir=auto]')]
-      .filter(
-        (text) =>
-          text.checkVisibility() &&
-          (text.getBoundingClientRect().right > innerWidth + 1 || text.getBoundingClientRect().left < -1),
-      )
-      .map((text) => text.textContent),
-  );
-
-async function faultsOnTour(world, options, findFaults) {
-  const faults = [];
-  await tour(world, options, async (name, { page }) =>
-    faults.push(...(await findFaults(page)).map((fault) => `${name}: ${fault}`)),
-  );
-  return faults;
-}
-
-browserTest('axe finds nothing serious on any screen, and no text is missing', async (world) => {
-  const faults = async (page) => [
-    ...(await seriousFaults(page)),
-    ...((await wordsOn(page)).match(/\[missing[^\]]*/g) ?? []),
-  ];
-  assert.deepEqual(await faultsOnTour(world, { language: 'en' }, faults), []);
+browserTest('on every screen, axe finds nothing serious and no text is missing', async (world) => {
+  assert.deepEqual(await faultsOnTour(world, { language: 'en' }), []);
 });
 
 browserTest(
-  'check 10: in Bulgarian, at 320 points and 200 % text, no screen shows English or runs off the edge',
+  'check 10: so it is in Bulgarian at 320 points and 200 % text, with no English and nothing past the edge',
   async (world) => {
-    const prepare = (context) =>
-      context.addInitScript(() =>
-        addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
-      );
-    const faults = async (page) => [
-      ...((await wordsOn(page)).replace(OWN_NAMES, '').match(/[a-z]+/gi) ?? []),
-      ...(await textPastTheEdge(page)),
-    ];
-    assert.deepEqual(await faultsOnTour(world, { language: 'bg', width: 320, height: 640, prepare }, faults), []);
+    assert.deepEqual(await faultsOnTour(world, { language: 'bg', width: 320, height: 640, textScale: 2 }), []);
   },
 );
 

@@ -4,6 +4,9 @@ import { startServer } from './server_process.js';
 
 const geolocationOf = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitude: lon, accuracy });
 
+const enlargeText = (scale) =>
+  addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = `${scale * 100}%`));
+
 /** One tab of the app, driven as a hiker would. It keeps every console complaint and every request to another host. */
 async function openTab({ server, complaints }, context, path = '/') {
   const page = await context.newPage();
@@ -35,6 +38,8 @@ async function openTab({ server, complaints }, context, path = '/') {
       find('progress-count')
         .filter({ hasText: new RegExp(`^${expected}/39$`) })
         .waitFor(),
+    /** Sheets and the map go on moving for a moment after a tap. */
+    settle: () => page.waitForTimeout(500),
     moveTo: (place) => context.setGeolocation(geolocationOf(place)),
 
     async signIn(email = newEmail()) {
@@ -81,7 +86,7 @@ export async function startBrowserWorld() {
     complaints,
     openTab: (context, path) => openTab({ server, complaints }, context, path),
 
-    async openPhone({ width = 390, height = 800, position, path, prepare, ...options } = {}) {
+    async openPhone({ width = 390, height = 800, textScale, position, path, prepare, ...options } = {}) {
       const context = await browser.newContext({
         viewport: { width, height },
         locale: 'en-GB',
@@ -89,6 +94,7 @@ export async function startBrowserWorld() {
         ...(position && { permissions: ['geolocation'], geolocation: geolocationOf(position) }),
         ...options,
       });
+      if (textScale) await context.addInitScript(enlargeText, textScale);
       await prepare?.(context);
       return openTab({ server, complaints }, context, path);
     },

@@ -31,8 +31,7 @@ export async function tour(world, { language, ...options }, atStop) {
 
   async function stop(name, taps) {
     for (const testId of taps) await phone.tap(testId);
-    // Sheets and the map are still moving.
-    await phone.page.waitForTimeout(500);
+    await phone.settle();
     await atStop(name, phone);
   }
 
