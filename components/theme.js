@@ -28,6 +28,9 @@ export const typeScale = {
   tinyStrong: type(12, fonts.bold),
 };
 
+/** Beside a picture on a small phone, the longest peak name fits its line up to this size. */
+export const CARD_NAME_SCALE = 1.6;
+
 export const GUTTER = 16;
 export const TOUCH = 44;
 export const COLUMN_WIDTH = 520;

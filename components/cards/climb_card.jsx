@@ -9,7 +9,7 @@ import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
 import { Words } from '../controls/words';
-import { surfaces } from '../theme';
+import { CARD_NAME_SCALE, surfaces } from '../theme';
 import { CalendarChip } from './calendar_chip';
 
 const SYNC_MARKS = {
@@ -34,7 +34,7 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
     <Tappable testID={testID} onPress={() => openSheet('climb', { climbId: climb.id })} style={styles.card}>
       <CalendarChip day={climb.climbed_on} withYear={!underYear && !underPeak} />
       <View style={styles.entry}>
-        <Words kind="name">
+        <Words kind="name" maxScale={CARD_NAME_SCALE}>
           {underPeak ? day(climb.climbed_on) : own(peak, 'name')}
           {mountain && <Words kind="small" colour="muted">{` ${mountain}`}</Words>}
         </Words>

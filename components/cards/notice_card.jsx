@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls/button';
 import { Icon } from '../controls/icon';
 import { Words } from '../controls/words';
+import { useTextWidth } from '../layout/use_text_width';
 import { colours } from '../theme';
 
 const TONES = {
@@ -20,9 +21,10 @@ const TONES = {
 /** A short message, with at most one `action`: `{ label, onPress, testID }`. */
 export function NoticeCard({ text, detail, tone = 'info', icon, action, testID }) {
   const { icon: usualIcon, ink, ...paint } = TONES[tone];
+  const flexBasis = useTextWidth(150);
   return (
     <View testID={testID} style={[styles.card, paint]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis }]}>
         <Icon shape={icon ?? usualIcon} size={20} colour={ink} />
         <View style={styles.lines}>
           <Words kind="small">{text}</Words>
@@ -50,7 +52,6 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

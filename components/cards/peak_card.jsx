@@ -4,14 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
 import { Tappable } from '../controls/tappable';
 import { Words } from '../controls/words';
+import { useTextWidth } from '../layout/use_text_width';
 import { MountainPicture } from '../pictures/mountain_picture';
 import { StatusMark } from '../pictures/status_mark';
-import { colours, surfaces } from '../theme';
+import { CARD_NAME_SCALE, colours, surfaces } from '../theme';
 import { DifficultyBadge } from './difficulty_badge';
 
 export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID }) {
   const { own, metres, whereabouts } = useWording();
   const navigation = useNavigation();
+  const flexBasis = useTextWidth(110);
   const [name, place, height] = [own(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
 
   return (
@@ -22,8 +24,10 @@ export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID
           {peak.number}
         </Words>
       </View>
-      <View style={styles.facts}>
-        <Words kind="name">{name}</Words>
+      <View style={[styles.facts, { flexBasis }]}>
+        <Words kind="name" maxScale={CARD_NAME_SCALE}>
+          {name}
+        </Words>
         <Words kind="small" colour="muted">
           {place}
         </Words>
@@ -44,9 +48,18 @@ export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID
 
 const styles = StyleSheet.create({
   card: { ...surfaces.row, flexDirection: 'row', minHeight: 84 },
-  picture: { width: 80, backgroundColor: colours.sky },
+  // With large text the picture gives way first.
+  picture: { width: 80, minWidth: 40, flexShrink: 100, backgroundColor: colours.sky },
   number: { margin: 6 },
-  facts: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 8, paddingLeft: 12, paddingRight: 6 },
+  facts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 8,
+    paddingLeft: 12,
+    paddingRight: 6,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   tick: { justifyContent: 'center', paddingRight: 10 },
 });

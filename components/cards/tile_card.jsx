@@ -1,13 +1,14 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
 import { Words } from '../controls/words';
-import { scalable, surfaces } from '../theme';
+import { useTextWidth } from '../layout/use_text_width';
+import { surfaces } from '../theme';
 
 /** Two columns, or one where large text needs the room. */
 export function TileGrid({ children }) {
-  const minWidth = scalable(132 * useWindowDimensions().fontScale);
+  const minWidth = useTextWidth(132);
   return (
     <View style={styles.grid}>
       {Children.map(children, (tile) => (

@@ -31,7 +31,6 @@ export function PeakSummary({ peak, pin, onMeasureFrom }) {
           <Words kind="small">{t(`map.way_from_${from}`, { ...way(origin, peak), peak: own(origin, 'name') })}</Words>
         )}
       </View>
-      {caution && <NoticeCard tone="caution" text={caution} />}
       <ButtonRow>
         <LogButton peakId={peak.id} />
         <Button
@@ -42,6 +41,7 @@ export function PeakSummary({ peak, pin, onMeasureFrom }) {
         />
         <Button testID="peaks-near" kind="outline" label={t('map.peaks_near')} onPress={() => onMeasureFrom(peak)} />
       </ButtonRow>
+      {caution && <NoticeCard tone="caution" text={caution} />}
     </SheetScroll>
   );
 }

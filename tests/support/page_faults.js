@@ -40,11 +40,33 @@ const textPastTheEdge = (page) =>
       .map((text) => text.textContent),
   );
 
+const wordsCutInTwo = (page) =>
+  page.evaluate(() => {
+    const cut = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      // An address may break anywhere.
+      if (texts.currentNode.data.includes('@')) continue;
+      for (const { 0: word, index } of texts.currentNode.data.matchAll(/\p{L}{4,}/gu)) {
+        const range = document.createRange();
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) cut.push(word);
+      }
+    }
+    return cut;
+  });
+
 /** Runs `walk(atStop)`, and resolves to the faults found at its stops. */
 export async function faultsAlong(walk, language) {
   const faults = [];
   await walk(async (name, { page }) => {
-    const found = [await barriers(page), await wrongWords(page, language), await textPastTheEdge(page)];
+    const found = [
+      await barriers(page),
+      await wrongWords(page, language),
+      await textPastTheEdge(page),
+      await wordsCutInTwo(page),
+    ];
     faults.push(...found.flat().map((fault) => `${name}: ${fault}`));
   });
   return faults;
