@@ -18,6 +18,11 @@ export function localDay(moment) {
   return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1, 2)}-${pad(date.getDate(), 2)}`;
 }
 
+export function localTime(moment) {
+  const date = new Date(moment);
+  return `${pad(date.getHours(), 2)}:${pad(date.getMinutes(), 2)}`;
+}
+
 /** Noon, because clock changes and historical offsets can move midnight into another day. */
 export function localNoon(day) {
   const { year, month, date } = dayParts(day);

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 import { CODE_LENGTH, codeDigits, parseEmail } from '../rules/sign_in.js';
 import { account } from './services';
 
-const PROBLEMS = { invalid_email: 'invalid_email', wrong_code: 'wrong_code', rate_limited: 'rate_limited' };
+const EXPLAINED_CODES = ['invalid_email', 'wrong_code', 'rate_limited'];
 
 function problemOf({ kind, code, retryAfterMs }) {
-  const name = PROBLEMS[code] ?? (kind === 'unreachable' ? 'offline' : kind ? 'server' : 'storage');
-  return { name, minutes: Math.ceil(retryAfterMs / 60000) || 1 };
+  const cause = kind === 'unreachable' ? 'offline' : kind ? 'server' : 'storage';
+  return { name: EXPLAINED_CODES.includes(code) ? code : cause, minutes: Math.ceil(retryAfterMs / 60000) || 1 };
 }
 
 /** The sign-in form. `sentTo` is the address that holds a code; `problem.name` is a key under `sign_in.problems`. */

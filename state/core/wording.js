@@ -2,10 +2,8 @@ import { I18n } from 'i18n-js';
 import bg from '../../locales/bg.json' with { type: 'json' };
 import en from '../../locales/en.json' with { type: 'json' };
 import { mountainOf, rangeOf } from '../../rules/catalogue.js';
-import { dayParts, localDay } from '../../rules/days.js';
+import { dayParts, localDay, localTime } from '../../rules/days.js';
 import { compassPoint, distanceKm } from '../../rules/distance.js';
-
-const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** Everything that turns data into words, for one language. */
 export function createWording(language) {
@@ -32,10 +30,7 @@ export function createWording(language) {
     metres: (value) => t('units.metres', { value }),
     shortMonth: (month) => shortMonths[month - 1],
 
-    moment(at, today) {
-      const time = `${twoDigits(new Date(at).getHours())}:${twoDigits(new Date(at).getMinutes())}`;
-      return localDay(at) === today ? time : `${day(localDay(at))}, ${time}`;
-    },
+    moment: (at, today) => (localDay(at) === today ? localTime(at) : `${day(localDay(at))}, ${localTime(at)}`),
 
     /** How far a peak is, and which way. */
     way: (from, peak) => ({ distance: km(distanceKm(from, peak)), point: t(`compass.${compassPoint(from, peak)}`) }),
