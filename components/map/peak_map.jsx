@@ -4,6 +4,7 @@ import { keepOnBundledMap } from '../../rules/camera.js';
 import { useClimbed } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { Words } from '../controls/words';
+import { useIsPainted } from '../layout/after_paint';
 import { colours } from '../theme';
 import BundledMap from './bundled_map';
 import { GoogleMap } from './google_map';
@@ -36,9 +37,11 @@ export function PeakMap({ renderer, size, covered = NO_BOXES, goal, peaks, selec
     () => markersOf({ peaks, climbed, selectedId, me, pin }, wording),
     [peaks, climbed, selectedId, me, pin, wording],
   );
+  // The markers get the first frame.
+  const withNames = useIsPainted();
   const labels = useMemo(
-    () => labelsOf({ markers, selectedId, camera, size, covered, withTowns: isBundled }, wording),
-    [markers, selectedId, camera, size, covered, isBundled, wording],
+    () => (withNames ? labelsOf({ markers, selectedId, camera, size, covered, withTowns: isBundled }, wording) : []),
+    [withNames, markers, selectedId, camera, size, covered, isBundled, wording],
   );
 
   const shared = {
