@@ -84,7 +84,7 @@ browserTest('case 4: a double tap on Save makes one climb, and leaves the unlock
   assert.equal(await phone.find('latest-climb').count(), 1);
 });
 
-browserTest('case 5: notes survive a swipe, the Back button and a reload', async (world) => {
+browserTest('case 5: notes survive a swipe, a tap outside, the Back button and a reload', async (world) => {
   const phone = await world.openPhone();
   const { page } = phone;
   await phone.signIn();
@@ -99,7 +99,8 @@ browserTest('case 5: notes survive a swipe, the Back button and a reload', async
     await page.mouse.move(x, y + 450, { steps: 10 });
     await page.mouse.up();
   }
-  for (const leave of [swipe, () => page.keyboard.press('Escape'), () => page.reload()]) {
+  const tapOutside = () => phone.settle().then(() => page.mouse.click(195, 120));
+  for (const leave of [swipe, tapOutside, () => page.keyboard.press('Escape'), () => page.reload()]) {
     await leave();
     await page.getByTestId('climb-notes').waitFor({ state: 'detached' });
     await phone.tap('log-climb');

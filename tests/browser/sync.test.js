@@ -91,8 +91,17 @@ browserTest(
 );
 
 browserTest('the rest of the app is fetched again if the first try fails', async (world) => {
-  const prepare = (context) => context.route('**/later_parts-*', (route) => route.abort(), { times: 1 });
-  const phone = await world.openPhone({ prepare });
+  const asked = new Set();
+  const failFirstTries = (route) => {
+    const isFirstScript = asked.size === 0;
+    const isRetry = asked.has(route.request().url());
+    asked.add(route.request().url());
+    return isFirstScript || isRetry ? route.continue() : route.abort();
+  };
+  const phone = await world.openPhone({ prepare: (context) => context.route('**/*.js', failFirstTries) });
   await phone.tap('continue-guest');
-  await phone.find('peak-row-musala').waitFor();
+  await phone.tap('peak-row-musala');
+  await phone.tap('log-climb');
+  await phone.signIn();
+  assert.equal(asked.size, 3);
 });
