@@ -47,12 +47,14 @@ async function moveMapTo(place, zoom) {
   await onMap('regionChangeComplete');
 }
 
-function expectBulgariaInView() {
+function pointOnMap(place, size) {
   const { center, zoom } = hardware.camera;
+  return screenPoint(place, { lat: center.latitude, lon: center.longitude, zoom }, size);
+}
+
+function expectBulgariaInView() {
   const size = { width: 390, height: 385 };
-  const [first, last] = BULGARIA_CORNERS.map((corner) =>
-    screenPoint(corner, { lat: center.latitude, lon: center.longitude, zoom }, size),
-  );
+  const [first, last] = BULGARIA_CORNERS.map((corner) => pointOnMap(corner, size));
   expect([first.x > 0, first.x < 30, first.y > 0, last.x < size.width, last.y < size.height]).not.toContain(false);
 }
 
@@ -199,11 +201,8 @@ test('fitting all 39 keeps them clear of a tall status bar, the chips and the bu
   await openMap(500);
   await tap('fit-all');
   insets.mockImplementation(usual);
-  const { center, zoom } = hardware.camera;
   const aboveSheet = { width: 390, height: 246 };
-  const points = PEAKS.map((peak) =>
-    screenPoint(peak, { lat: center.latitude, lon: center.longitude, zoom }, aboveSheet),
-  );
+  const points = PEAKS.map((peak) => pointOnMap(peak, aboveSheet));
   expect(points.filter(({ x, y }) => y < 59 + 50 + 12 || x > 390 - 54 - 12)).toEqual([]);
 });
 

@@ -6,7 +6,8 @@ import { SOFIA } from './samples.js';
 const NOTES = { en: 'Fog on top, and no signal.', bg: 'Мъгла на върха и никакъв обхват.' };
 const WEEKEND = ['golesh', 'golemi-vrah-ezdimirska'];
 const TO_COME = ['ruy', ...WEEKEND];
-const [NOTEBOOK, LAST] = [[0, 30], [30]].map((part) => PEAKS.filter(({ id }) => !TO_COME.includes(id)).slice(...part));
+const OTHERS = PEAKS.filter(({ id }) => !TO_COME.includes(id));
+const [NOTEBOOK, LAST] = [OTHERS.slice(0, 30), OTHERS.slice(30)];
 
 /** Logs each peak with a date long past, and resolves to the number of badges that this earned. */
 async function copyIn(phone, peaks, { own, stop }) {
@@ -25,8 +26,7 @@ async function copyIn(phone, peaks, { own, stop }) {
   return badges;
 }
 
-async function logSummitWithNoSignal(phone, { t, language, stop }) {
-  await phone.context.setOffline(true);
+async function logSummit(phone, { t, language, stop }) {
   await phone.moveTo(findPeak('ruy'));
   await phone.tap('tab-home');
   await stop('on the summit', phone, 'log-summit');
@@ -71,12 +71,15 @@ export async function journey(world, { language, ...screen }, atStop) {
   const email = await old.signIn();
   await old.tap('tab-diary');
   await stop('empty diary', old, 'diary-list');
+  await old.context.setOffline(true);
   assert.equal(await copyIn(old, NOTEBOOK, trip), 8);
-  await logSummitWithNoSignal(old, trip);
+  await logSummit(old, trip);
   await spendWeekendRoundTran(old, trip);
 
   await old.tap('tab-diary');
+  const pullAfterUploads = old.page.waitForResponse('**/climbs?since=*');
   await old.context.setOffline(false);
+  await pullAfterUploads;
   await old.text(trip.t('sync.pending')).waitFor({ state: 'detached' });
 
   const phone = await world.openPhone({ locale: language, ...screen });
