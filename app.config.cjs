@@ -1,6 +1,6 @@
 const { withGradleProperties } = require('expo/config-plugins');
-const bg = require('./locales/bg.json');
-const en = require('./locales/en.json');
+const bg = require('./locales/bg/system.json');
+const en = require('./locales/en/system.json');
 const { version } = require('./package.json');
 
 const APP_ID = 'app.mountainpeaktracker';
@@ -53,6 +53,7 @@ module.exports = () =>
         'WRITE_EXTERNAL_STORAGE',
       ].map((name) => `android.permission.${name}`),
     },
+    experiments: { reactCompiler: true },
     web: { favicon: './assets/images/favicon.png' },
     extra: { hasGoogleMapsKey: Boolean(mapsKey) },
     plugins: [

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Toast } from '../components/layout/toast';
-import { Underlay } from '../components/layout/underlay';
+import { Toast } from '../components/sheets/toast';
+import { Underlay } from '../components/sheets/underlay';
 import { colours, fonts } from '../components/theme';
 import { announceLanguage } from '../device/language';
 import { findPeak } from '../rules/catalogue.js';
@@ -13,15 +13,15 @@ import { useSettings } from '../state/settings';
 import { useWording } from '../state/use_wording';
 import { backArrow } from './back_arrow';
 import { screenLayout } from './screen_layout';
-import { later } from './later';
+import { deferredPart } from './deferred_part';
 import { links } from './links';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
-const PeakPage = later('PeakPage');
-const AchievementsList = later('AchievementsList');
-const SharePage = later('SharePage');
-const OverlayHost = later('OverlayHost', { quiet: true });
+const PeakPage = deferredPart('PeakPage');
+const AchievementsList = deferredPart('AchievementsList');
+const SharePage = deferredPart('SharePage');
+const OverlayHost = deferredPart('OverlayHost', { quiet: true });
 
 const THEME = {
   ...DefaultTheme,
@@ -40,11 +40,11 @@ const HEADER = {
 };
 
 function Screens() {
-  const { t, own } = useWording();
+  const { t, localText } = useWording();
   const isSignedIn = Boolean(useSession());
   const isGuest = useSettings((settings) => settings.guest);
   const bare = { headerShown: false, title: t('app.name') };
-  const peakTitle = ({ route }) => ({ title: own(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
+  const peakTitle = ({ route }) => ({ title: localText(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
 
   return (
     <Stack.Navigator screenOptions={HEADER} screenLayout={screenLayout}>

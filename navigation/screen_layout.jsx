@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CrashGuard } from '../components/layout/crash_guard';
+import { CrashGuard } from '../components/crash_guard';
 import { WordingProvider } from '../state/use_wording';
 
 function ScreenWording({ children }) {

@@ -12,16 +12,16 @@ import { HomeScreen } from '../screens/home';
 import { useSession } from '../state/diary_hooks';
 import { useWording } from '../state/use_wording';
 import { screenLayout } from './screen_layout';
-import { later } from './later';
+import { deferredPart } from './deferred_part';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Home', icon: faHouse, component: HomeScreen },
-  { name: 'Peaks', icon: faMountain, component: later('PeaksList') },
-  { name: 'Map', icon: faMapLocationDot, component: later('MapScreen') },
-  { name: 'Diary', icon: faBook, component: later('DiaryList') },
-  { name: 'Settings', icon: faGear, component: later('SettingsScreen') },
+  { name: 'Peaks', icon: faMountain, component: deferredPart('PeaksList') },
+  { name: 'Map', icon: faMapLocationDot, component: deferredPart('MapScreen') },
+  { name: 'Diary', icon: faBook, component: deferredPart('DiaryList') },
+  { name: 'Settings', icon: faGear, component: deferredPart('SettingsScreen') },
 ];
 
 // Like the system's own tab bars, this one keeps its text size: five larger labels would not fit.

@@ -14,7 +14,7 @@ import { RangesCard } from '../components/cards/ranges_card';
 import { SummitOfferCard } from '../components/cards/summit_offer_card';
 import { TileCard, TileGrid } from '../components/cards/tile_card';
 import { LogButton } from '../components/controls/log_button';
-import { AfterPaint } from '../components/layout/after_paint';
+import { AfterPaint } from '../components/hooks/after_paint';
 import { RuledHeading, SectionHeading } from '../components/layout/headings';
 import { Page, TabFrame } from '../components/layout/page';
 import { suggestPeak, summarise } from '../rules/progress.js';
@@ -24,7 +24,7 @@ import { useFix, useFixIsLive, usePositionWatch } from '../state/position_hooks'
 import { useWording } from '../state/use_wording';
 
 function Suggestion() {
-  const { t, way } = useWording();
+  const { t, distanceAndPoint } = useWording();
   const fix = useFix();
   const isLive = useFixIsLive();
   const peak = suggestPeak(useClimbed(), fix);
@@ -32,7 +32,7 @@ function Suggestion() {
   return (
     <>
       <SectionHeading>
-        {fix ? t(isLive ? 'home.nearest' : 'home.nearest_last_fix', way(fix, peak)) : t('home.gentlest')}
+        {fix ? t(isLive ? 'home.nearest' : 'home.nearest_last_fix', distanceAndPoint(fix, peak)) : t('home.gentlest')}
       </SectionHeading>
       <PeakCard testID="suggested-peak" peak={peak} />
     </>

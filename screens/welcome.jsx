@@ -4,7 +4,7 @@ import { NoticeCard } from '../components/cards/notice_card';
 import { SignInCard } from '../components/cards/sign_in_card';
 import { Button } from '../components/controls/button';
 import { LanguageChoice } from '../components/controls/language_choice';
-import { Words } from '../components/controls/words';
+import { AppText } from '../components/controls/app_text';
 import { RuledHeading } from '../components/layout/headings';
 import { Page, TabFrame } from '../components/layout/page';
 import { Panorama } from '../components/pictures/panorama';
@@ -29,12 +29,12 @@ export function WelcomeScreen({ route, navigation }) {
           <Panorama />
           <RuledHeading title={t('app.name')} line={t('app.tagline')} />
           {log && <NoticeCard testID="sign-in-prompt" text={t('sign_in.to_log')} />}
-          {ended && !log && <NoticeCard text={t(`sign_in.${ended}`)} />}
+          {ended && !log && <NoticeCard text={t(`account.${ended}`)} />}
           <SignInCard onSignedIn={() => log && openSheet('climb', { peakId: findPeak(log)?.id })} />
           <Button testID="continue-guest" kind="link" label={t('sign_in.guest')} onPress={browse} />
-          <Words kind="tiny" colour="muted" centred>
+          <AppText kind="tiny" colour="muted" centred>
             {t('about.independent')}
-          </Words>
+          </AppText>
         </Page>
       </TabFrame>
     </KeyboardAvoidingView>

@@ -9,14 +9,14 @@ import { localDay } from '../../rules/days.js';
 import { useClimbed, useDiary } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours } from '../theme';
 import { tileShape } from './tile_card';
 
 const EMBLEMS = { first: faFlag, count: faMedal, range: faMountainSun, difficulty: faPersonHiking, all: faCrown };
 
 export function BadgeCard({ achievement }) {
-  const { t, own, day } = useWording();
+  const { t, localText, day } = useWording();
   const unlock = useDiary((diary) => diary.unlocks.get(achievement.id));
   const { done, needed } = achievementProgress(achievement, useClimbed());
   return (
@@ -24,12 +24,12 @@ export function BadgeCard({ achievement }) {
       <View style={[styles.disc, unlock && styles.golden]}>
         <Icon shape={EMBLEMS[achievement.kind]} size={38} colour={unlock ? 'ink' : 'rock'} />
       </View>
-      <Words kind="name" colour={unlock ? 'ink' : 'muted'} centred style={styles.line}>
-        {own(achievement, 'title')}
-      </Words>
-      <Words kind="small" colour={unlock ? 'greenInk' : 'muted'} centred style={styles.line}>
+      <AppText kind="name" colour={unlock ? 'ink' : 'muted'} centred style={styles.line}>
+        {localText(achievement, 'title')}
+      </AppText>
+      <AppText kind="small" colour={unlock ? 'greenInk' : 'muted'} centred style={styles.line}>
         {unlock ? day(localDay(unlock.unlocked_at)) : t('badges.progress', { done, count: needed })}
-      </Words>
+      </AppText>
     </View>
   );
 }

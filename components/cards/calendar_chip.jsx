@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { dayParts } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
 
 export function CalendarChip({ day, withYear }) {
@@ -9,16 +9,16 @@ export function CalendarChip({ day, withYear }) {
   const { year, month, date } = dayParts(day);
   return (
     <View style={styles.chip}>
-      <Words kind="tinyStrong" colour="white" centred style={styles.head}>
+      <AppText kind="tinyStrong" colour="white" centred style={styles.head}>
         {shortMonth(month)}
-      </Words>
-      <Words kind="name" centred style={!withYear && styles.alone}>
+      </AppText>
+      <AppText kind="name" centred style={!withYear && styles.alone}>
         {date}
-      </Words>
+      </AppText>
       {withYear && (
-        <Words kind="tiny" colour="muted" centred>
+        <AppText kind="tiny" colour="muted" centred>
           {year}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import { openSheet } from '../../state/overlays';
 import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { CARD_NAME_SCALE, surfaces } from '../theme';
 import { CalendarChip } from './calendar_chip';
 
@@ -20,7 +20,7 @@ const SYNC_MARKS = {
 
 /** `underYear`: a heading above gives the year. `underPeak`: the page already names the peak. */
 export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, testID }) {
-  const { t, own, day, language } = useWording();
+  const { t, localText, day, language } = useWording();
   const peak = findPeak(climb.peak_id);
   const mountain = !underPeak && mountainOf(peak, language);
   const firstLine = climb.notes.split(/\r|\n/, 1)[0].slice(0, 200);
@@ -34,25 +34,25 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
     <Tappable testID={testID} onPress={() => openSheet('climb', { climbId: climb.id })} style={styles.card}>
       <CalendarChip day={climb.climbed_on} withYear={!underYear && !underPeak} />
       <View style={styles.entry}>
-        <Words kind="name" maxScale={CARD_NAME_SCALE}>
-          {underPeak ? day(climb.climbed_on) : own(peak, 'name')}
-          {mountain && <Words kind="small" colour="muted">{` ${mountain}`}</Words>}
-        </Words>
+        <AppText kind="name" maxScale={CARD_NAME_SCALE}>
+          {underPeak ? day(climb.climbed_on) : localText(peak, 'name')}
+          {mountain && <AppText kind="small" colour="muted">{` ${mountain}`}</AppText>}
+        </AppText>
         <View style={styles.line}>
-          <Words kind="small" colour="muted" numberOfLines={1} style={styles.notes}>
+          <AppText kind="small" colour="muted" numberOfLines={1} style={styles.notes}>
             {firstLine}
-          </Words>
+          </AppText>
           <View style={styles.state}>
             <Icon {...mark} size={14} />
-            <Words kind="tiny" colour={mark.colour}>
+            <AppText kind="tiny" colour={mark.colour}>
               {state}
-            </Words>
+            </AppText>
           </View>
         </View>
         {reason && (
-          <Words kind="small" colour="darkRed">
+          <AppText kind="small" colour="darkRed">
             {reason}
-          </Words>
+          </AppText>
         )}
       </View>
     </Tappable>

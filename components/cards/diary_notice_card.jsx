@@ -13,11 +13,11 @@ export function DiaryNoticeCard() {
   const failure = useSyncFailure();
   const retry = { label: t('common.retry'), onPress: account.sync };
 
-  if (unreadable) return <NoticeCard tone="caution" text={t('diary.unreadable')} action={retry} />;
-  if (failure === 'storage') return <NoticeCard tone="caution" text={t('diary.no_room')} action={retry} />;
+  if (unreadable) return <NoticeCard tone="caution" text={t('notices.unreadable')} action={retry} />;
+  if (failure === 'storage') return <NoticeCard tone="caution" text={t('notices.no_room')} action={retry} />;
   if (restoring) {
-    const text = t(failure ? 'diary.restore_waiting' : 'diary.restoring');
+    const text = t(failure ? 'notices.restore_waiting' : 'notices.restoring');
     return <NoticeCard testID="restoring" icon={faCloudArrowDown} text={text} action={failure && retry} />;
   }
-  return damaged > 0 && <NoticeCard tone="caution" text={t('diary.damaged', { count: damaged })} />;
+  return damaged > 0 && <NoticeCard tone="caution" text={t('notices.damaged', { count: damaged })} />;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { difficultyColours } from '../theme';
 
 export function DifficultyBadge({ difficulty }) {
@@ -8,9 +8,9 @@ export function DifficultyBadge({ difficulty }) {
   const { fill, ink } = difficultyColours[difficulty];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
-      <Words kind="tinyStrong" style={{ color: ink }}>
+      <AppText kind="tinyStrong" style={{ color: ink }}>
         {t(`difficulty.${difficulty}`)}
-      </Words>
+      </AppText>
     </View>
   );
 }

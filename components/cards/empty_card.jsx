@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls/button';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { surfaces } from '../theme';
 
 /** Says why there is nothing here, and offers what to do next. */
 export function EmptyCard({ text, action }) {
   return (
     <View style={styles.card}>
-      <Words kind="paragraph" centred>
+      <AppText kind="paragraph" centred>
         {text}
-      </Words>
+      </AppText>
       {action && <Button kind="outline" {...action} />}
     </View>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
 
 /** A table of `[label, value]` rows; a row with no value is left out. */
@@ -10,12 +10,12 @@ export function FactsCard({ facts }) {
         .filter(([, value]) => value)
         .map(([label, value], index) => (
           <View key={label} accessible style={[styles.row, index > 0 && styles.ruled]}>
-            <Words colour="muted">{label}</Words>
+            <AppText colour="muted">{label}</AppText>
             <View style={styles.value}>
               {typeof value === 'string' ? (
-                <Words kind="strong" selectable style={styles.text}>
+                <AppText kind="strong" selectable style={styles.text}>
                   {value}
-                </Words>
+                </AppText>
               ) : (
                 value
               )}

@@ -3,8 +3,8 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls/button';
 import { Icon } from '../controls/icon';
-import { Words } from '../controls/words';
-import { useTextWidth } from '../layout/use_text_width';
+import { AppText } from '../controls/app_text';
+import { useTextWidth } from '../hooks/use_text_width';
 import { colours } from '../theme';
 
 const TONES = {
@@ -27,11 +27,11 @@ export function NoticeCard({ text, detail, tone = 'info', icon, action, testID }
       <View style={[styles.message, { flexBasis }]}>
         <Icon shape={icon ?? usualIcon} size={20} colour={ink} />
         <View style={styles.lines}>
-          <Words kind="small">{text}</Words>
+          <AppText kind="small">{text}</AppText>
           {detail && (
-            <Words kind="tiny" colour="muted">
+            <AppText kind="tiny" colour="muted">
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
       </View>

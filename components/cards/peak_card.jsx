@@ -3,38 +3,38 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
-import { useTextWidth } from '../layout/use_text_width';
+import { AppText } from '../controls/app_text';
+import { useTextWidth } from '../hooks/use_text_width';
 import { MountainPicture } from '../pictures/mountain_picture';
 import { StatusMark } from '../pictures/status_mark';
 import { CARD_NAME_SCALE, colours, surfaces } from '../theme';
 import { DifficultyBadge } from './difficulty_badge';
 
 export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID }) {
-  const { own, metres, whereabouts } = useWording();
+  const { localText, metres, whereabouts } = useWording();
   const navigation = useNavigation();
   const flexBasis = useTextWidth(110);
-  const [name, place, height] = [own(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
+  const [name, place, height] = [localText(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
 
   return (
     <Tappable testID={testID} onPress={() => navigation.navigate('Peak', { id: peak.id })} style={styles.card}>
       <View style={styles.picture}>
         <MountainPicture peak={peak} climbed={climbed} />
-        <Words kind="tinyStrong" colour="navy" style={styles.number}>
+        <AppText kind="tinyStrong" colour="navy" style={styles.number}>
           {peak.number}
-        </Words>
+        </AppText>
       </View>
       <View style={[styles.facts, { flexBasis }]}>
-        <Words kind="name" maxScale={CARD_NAME_SCALE}>
+        <AppText kind="name" maxScale={CARD_NAME_SCALE}>
           {name}
-        </Words>
-        <Words kind="small" colour="muted">
+        </AppText>
+        <AppText kind="small" colour="muted">
           {place}
-        </Words>
+        </AppText>
         <View style={styles.figures}>
-          <Words kind="smallStrong">{height}</Words>
+          <AppText kind="smallStrong">{height}</AppText>
           <DifficultyBadge difficulty={peak.difficulty} />
-          {distance && <Words kind="small">{distance}</Words>}
+          {distance && <AppText kind="small">{distance}</AppText>}
         </View>
       </View>
       {climbed && (

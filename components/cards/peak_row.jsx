@@ -3,39 +3,39 @@ import { StyleSheet, View } from 'react-native';
 import { mountainOf } from '../../rules/catalogue.js';
 import { useWording } from '../../state/use_wording';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { StatusMark } from '../pictures/status_mark';
 import { colours } from '../theme';
 
 /** A peak in a sheet's list. With an `origin` it also tells how far the peak is, and which way. */
 export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
-  const { own, metres, way, language } = useWording();
-  const name = own(peak, 'name');
+  const { localText, metres, distanceAndPoint, language } = useWording();
+  const name = localText(peak, 'name');
   const facts = [mountainOf(peak, language), metres(peak.elevation_m), note].filter(Boolean).join(' · ');
-  const route = origin && way(origin, peak);
+  const route = origin && distanceAndPoint(origin, peak);
 
   return (
     <Tappable testID={testID} onPress={() => onChoose(peak)} style={styles.row}>
       <StatusMark climbed={climbed} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Words kind="name" style={styles.shrinking}>
+          <AppText kind="name" style={styles.shrinking}>
             {name}
-          </Words>
+          </AppText>
           {route && (
-            <Words kind="strong" style={styles.end}>
+            <AppText kind="strong" style={styles.end}>
               {route.distance}
-            </Words>
+            </AppText>
           )}
         </View>
         <View style={styles.line}>
-          <Words kind="small" colour="muted" style={styles.shrinking}>
+          <AppText kind="small" colour="muted" style={styles.shrinking}>
             {facts}
-          </Words>
+          </AppText>
           {route && (
-            <Words kind="small" colour="muted" style={styles.end}>
+            <AppText kind="small" colour="muted" style={styles.end}>
               {route.point}
-            </Words>
+            </AppText>
           )}
         </View>
       </View>

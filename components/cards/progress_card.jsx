@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { Ring } from '../pictures/ring';
 import { Skyline } from '../pictures/skyline';
 import { colours, surfaces } from '../theme';
@@ -19,15 +19,15 @@ export function ProgressCard({ summary, climbed, unknown }) {
           </Ring>
         ) : (
           <Ring share={done / total} accessible role="img" aria-label={t('home.progress', { done, total, percent })}>
-            <Words testID="progress-count" kind="display">{`${done}/${total}`}</Words>
-            <Words colour="muted">{t('units.percent', { value: percent })}</Words>
+            <AppText testID="progress-count" kind="display">{`${done}/${total}`}</AppText>
+            <AppText colour="muted">{t('units.percent', { value: percent })}</AppText>
           </Ring>
         )}
         <View style={styles.levels}>
           {difficulties.map((level) => (
             <View key={level.difficulty} accessible style={styles.level}>
               <DifficultyBadge difficulty={level.difficulty} />
-              <Words>{unknown ? '–' : `${level.done}/${level.total}`}</Words>
+              <AppText>{unknown ? '–' : `${level.done}/${level.total}`}</AppText>
             </View>
           ))}
         </View>

@@ -4,24 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
 
 export function RangesCard({ ranges, onOpen }) {
-  const { t, own } = useWording();
+  const { t, localText } = useWording();
   return (
     <View style={styles.card}>
       {ranges.map(({ range, done, total }) => (
         <Tappable
           key={range.id}
           testID={`range-${range.id}`}
-          aria-label={`${own(range, 'name')}, ${t('common.of', { done, total })}`}
+          aria-label={`${localText(range, 'name')}, ${t('common.of', { done, total })}`}
           onPress={() => onOpen(range, done === total)}
           style={styles.range}
         >
           <View style={styles.line}>
-            <Words style={styles.name}>{own(range, 'name')}</Words>
-            <Words kind="smallStrong">{`${done}/${total}`}</Words>
+            <AppText style={styles.name}>{localText(range, 'name')}</AppText>
+            <AppText kind="smallStrong">{`${done}/${total}`}</AppText>
             {done === total ? (
               <Icon shape={faCircleCheck} colour="green" />
             ) : (

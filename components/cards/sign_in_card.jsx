@@ -5,7 +5,7 @@ import { useSignIn } from '../../state/use_sign_in';
 import { useWording } from '../../state/use_wording';
 import { Button } from '../controls/button';
 import { TextField } from '../controls/field';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { surfaces, typeScale } from '../theme';
 
 export function SignInCard({ onSignedIn }) {
@@ -31,9 +31,9 @@ export function SignInCard({ onSignedIn }) {
       />
       {form.sentTo && (
         <>
-          <Words kind="small" colour="muted">
+          <AppText kind="small" colour="muted">
             {t('sign_in.sent', { minutes: CODE_MINUTES })}
-          </Words>
+          </AppText>
           <TextField
             testID="code-input"
             label={t('sign_in.code')}

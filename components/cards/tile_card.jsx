@@ -2,8 +2,8 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
-import { useTextWidth } from '../layout/use_text_width';
+import { AppText } from '../controls/app_text';
+import { useTextWidth } from '../hooks/use_text_width';
 import { surfaces } from '../theme';
 
 /** Two columns, or one where large text needs the room. */
@@ -22,9 +22,9 @@ export function TileCard({ icon, label, wide, ...rest }) {
   return (
     <Tappable aria-label={label} style={[styles.tile, wide && styles.wide]} {...rest}>
       <Icon shape={icon} size={wide ? 44 : 60} />
-      <Words kind="tile" centred style={styles.label}>
+      <AppText kind="tile" centred style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

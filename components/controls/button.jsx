@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colours } from '../theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { Words } from './words';
+import { AppText } from './app_text';
 
 const INKS = { primary: 'white', outline: 'navy', danger: 'white', dangerOutline: 'darkRed', link: 'navy' };
 
@@ -11,9 +11,9 @@ export function Button({ label, icon, kind = 'primary', busy, style, ...rest }) 
     <Tappable aria-label={label} aria-busy={busy} style={[styles.button, styles[kind], style]} {...rest}>
       {busy && <ActivityIndicator aria-hidden color={colours[INKS[kind]]} />}
       {icon && <Icon shape={icon} size={17} colour={INKS[kind]} />}
-      <Words kind="strong" colour={INKS[kind]} centred style={styles.label}>
+      <AppText kind="strong" colour={INKS[kind]} centred style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

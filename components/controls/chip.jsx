@@ -2,16 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '../theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { Words } from './words';
+import { AppText } from './app_text';
 
 export function Chip({ label, active, icon, maxScale, ...rest }) {
   const ink = active ? 'white' : 'navy';
   return (
     <Tappable aria-label={label} style={styles.target} {...rest}>
       <View style={[styles.pill, active && styles.active]}>
-        <Words kind={active ? 'smallStrong' : 'small'} colour={ink} maxScale={maxScale} style={styles.label}>
+        <AppText kind={active ? 'smallStrong' : 'small'} colour={ink} maxScale={maxScale} style={styles.label}>
           {label}
-        </Words>
+        </AppText>
         {icon && <Icon shape={icon} size={13} colour={ink} />}
       </View>
     </Tappable>

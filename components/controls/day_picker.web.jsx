@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { FIRST_DAY, isDay } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
 import { colours, surfaces, typeScale } from '../theme';
-import { Words } from './words';
+import { AppText } from './app_text';
 
 /** The input follows the browser's language and order of day and month, so the date is spelt out beside it. */
 export function DayPicker({ label, value, onChange, testID }) {
@@ -20,9 +20,9 @@ export function DayPicker({ label, value, onChange, testID }) {
         style={look}
       />
       {isDay(value) && (
-        <Words kind="small" colour="muted">
+        <AppText kind="small" colour="muted">
           {day(value)}
-        </Words>
+        </AppText>
       )}
     </View>
   );

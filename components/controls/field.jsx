@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import { colours, surfaces, typeScale } from '../theme';
-import { Words } from './words';
+import { AppText } from './app_text';
 
 export function Problem({ children }) {
   // Only a browser speaks an alert by itself.
   useEffect(() => void AccessibilityInfo.announceForAccessibility(children), [children]);
   return (
-    <Words role="alert" kind="smallStrong" colour="darkRed">
+    <AppText role="alert" kind="smallStrong" colour="darkRed">
       {children}
-    </Words>
+    </AppText>
   );
 }
 
@@ -18,9 +18,9 @@ export function Field({ label, aside, problem, children }) {
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
-        <Words kind="smallStrong" colour="muted" style={styles.label}>
+        <AppText kind="smallStrong" colour="muted" style={styles.label}>
           {label}
-        </Words>
+        </AppText>
         {aside}
       </View>
       {children}

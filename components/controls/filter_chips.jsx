@@ -12,11 +12,11 @@ import { useWording } from '../../state/use_wording';
 import { Chip, ChipRow } from './chip';
 
 // Each list is made on demand: the first use of a collator takes a fifth of the time that opening the tab may.
-function optionsByFilter({ t, own, language }) {
+function optionsByFilter({ t, localText, language }) {
   const named = (group) => (value) => ({ value, label: t(`${group}.${value}`) });
   return {
-    range: () => RANGES.map((range) => ({ value: range.id, label: own(range, 'name') })),
-    region: () => peakPerRegion(language).map((peak) => ({ value: peak.region_en, label: own(peak, 'region') })),
+    range: () => RANGES.map((range) => ({ value: range.id, label: localText(range, 'name') })),
+    region: () => peakPerRegion(language).map((peak) => ({ value: peak.region_en, label: localText(peak, 'region') })),
     difficulty: () => DIFFICULTIES.map(named('difficulty')),
     status: () => ['unclimbed', 'climbed'].map(named('status')),
   };

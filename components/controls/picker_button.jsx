@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { surfaces } from '../theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { Words } from './words';
+import { AppText } from './app_text';
 
 /** A field whose value is chosen elsewhere. */
 export function PickerButton({ label, value, icon, ...rest }) {
   return (
     <Tappable aria-label={`${label}: ${value}`} style={styles.button} {...rest}>
-      <Words style={styles.value}>{value}</Words>
+      <AppText style={styles.value}>{value}</AppText>
       <Icon shape={icon} size={18} colour="navy" />
     </Tappable>
   );

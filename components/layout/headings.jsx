@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours } from '../theme';
 
 export function RuledHeading({ title, line }) {
   return (
     <View style={styles.ruled}>
-      <Words role="heading" kind="title" centred>
+      <AppText role="heading" kind="title" centred>
         {title}
-      </Words>
+      </AppText>
       <View style={styles.rule} />
       {line && (
-        <Words kind="small" colour="muted" centred>
+        <AppText kind="small" colour="muted" centred>
           {line}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -20,9 +20,9 @@ export function RuledHeading({ title, line }) {
 
 export function SectionHeading({ children, style }) {
   return (
-    <Words role="heading" aria-level={2} kind="smallStrong" colour="muted" style={[styles.section, style]}>
+    <AppText role="heading" aria-level={2} kind="smallStrong" colour="muted" style={[styles.section, style]}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
-import { screenPoint } from '../../rules/camera.js';
+import { screenPoint } from '../../rules/map/camera.js';
 import { PEAKS } from '../../rules/catalogue.js';
-import { LINE_HEIGHT } from '../../rules/map_labels.js';
+import { LINE_HEIGHT } from '../../rules/map/labels.js';
 import { colours, fonts } from '../theme';
 
 const IMAGES = {

@@ -11,7 +11,7 @@ import { useFix } from '../../state/position_hooks';
 import { useWording } from '../../state/use_wording';
 import { PeakRow } from '../cards/peak_row';
 import { IconButton } from '../controls/button';
-import { useStableHandler } from '../layout/use_stable_handler';
+import { useStableHandler } from '../hooks/use_stable_handler';
 import { Drawer } from '../sheets/drawer';
 import { SheetScroll } from '../sheets/sheet';
 import { NearList } from './near_list';
@@ -36,10 +36,14 @@ function PileList({ pile, pin, onChoose }) {
   );
 }
 
-function headingOf({ selected, pile, pin }, { t, own, whereabouts }) {
-  if (selected) return { title: own(selected, 'name'), line: whereabouts(selected) };
+function headingOf({ selected, pile, pin }, { t, localText, whereabouts }) {
+  if (selected) return { title: localText(selected, 'name'), line: whereabouts(selected) };
   if (pile) return { title: t('map.pile'), line: t('map.pile_line', { count: pile.length }) };
-  const title = !pin ? t('map.near_me') : pin.id ? t('map.near_peak', { peak: own(pin, 'name') }) : t('map.near_pin');
+  const title = !pin
+    ? t('map.near_me')
+    : pin.id
+      ? t('map.near_peak', { peak: localText(pin, 'name') })
+      : t('map.near_pin');
   return { title, line: t('map.hold_hint') };
 }
 

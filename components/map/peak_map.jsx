@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { keepOnBundledMap } from '../../rules/camera.js';
+import { keepOnBundledMap } from '../../rules/map/camera.js';
 import { useClimbed } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
-import { Words } from '../controls/words';
-import { useIsPainted } from '../layout/after_paint';
+import { AppText } from '../controls/app_text';
+import { useIsPainted } from '../hooks/after_paint';
 import { colours } from '../theme';
 import BundledMap from './bundled_map';
 import { GoogleMap } from './google_map';
@@ -64,9 +64,9 @@ export function PeakMap({ renderer, size, covered = NO_BOXES, goal, peaks, selec
       {isBundled ? (
         <>
           <BundledMap {...shared} labelZoom={camera.zoom} language={wording.language} dom={WEB_VIEW} />
-          <Words kind="tiny" colour="muted" numberOfLines={1} style={styles.credit}>
+          <AppText kind="tiny" colour="muted" numberOfLines={1} style={styles.credit}>
             {wording.t('map.credit')}
-          </Words>
+          </AppText>
         </>
       ) : (
         <GoogleMap {...shared} camera={camera} />

@@ -9,26 +9,28 @@ import { NoticeCard } from '../cards/notice_card';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { LogButton } from '../controls/log_button';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { SheetScroll } from '../sheets/sheet';
 
 export function PeakSummary({ peak, pin, onMeasureFrom }) {
-  const { t, own, metres, way } = useWording();
+  const { t, localText, metres, distanceAndPoint } = useWording();
   const navigation = useNavigation();
   const fix = useFix();
   const isLive = useFixIsLive();
   const origin = pin && pin !== peak ? pin : fix;
   const from = origin !== fix ? (pin.id ? 'peak' : 'pin') : isLive ? 'you' : 'last_fix';
-  const caution = own(peak, 'access');
+  const caution = localText(peak, 'access');
 
   return (
     <SheetScroll testID="peak-summary" contentStyle={styles.summary}>
       <View style={styles.facts}>
-        <Words kind="strong">{metres(peak.elevation_m)}</Words>
+        <AppText kind="strong">{metres(peak.elevation_m)}</AppText>
         <DifficultyBadge difficulty={peak.difficulty} />
         {useClimbed().has(peak.id) && <ClimbedMark />}
         {origin && (
-          <Words kind="small">{t(`map.way_from_${from}`, { ...way(origin, peak), peak: own(origin, 'name') })}</Words>
+          <AppText kind="small">
+            {t(`map.way_from_${from}`, { ...distanceAndPoint(origin, peak), peak: localText(origin, 'name') })}
+          </AppText>
         )}
       </View>
       <ButtonRow>

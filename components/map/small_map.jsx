@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PEAKS } from '../../rules/catalogue.js';
 import { Tappable } from '../controls/tappable';
-import { useSize } from '../layout/use_size';
+import { useSize } from '../hooks/use_size';
 import { surfaces } from '../theme';
 import { PeakMap } from './peak_map';
 import { useRenderer } from './use_renderer';

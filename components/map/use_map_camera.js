@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BULGARIA_CORNERS, fitCamera } from '../../rules/camera.js';
+import { BULGARIA_CORNERS, fitCamera } from '../../rules/map/camera.js';
 import { changeSetting, useSettings } from '../../state/settings';
 import { BUTTONS_WIDTH, chipsHeight } from './control_layout';
 

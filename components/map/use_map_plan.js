@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { isOnBundledMap } from '../../rules/camera.js';
+import { isOnBundledMap } from '../../rules/map/camera.js';
 import { PEAKS } from '../../rules/catalogue.js';
 import { byDistance } from '../../rules/distance.js';
-import { peaksUnderTap } from '../../rules/map_taps.js';
+import { peaksUnderTap } from '../../rules/map/taps.js';
 import { hasStatus } from '../../rules/peak_filters.js';
 import { useClimbed } from '../../state/diary_hooks';
 import { showToast } from '../../state/overlays';

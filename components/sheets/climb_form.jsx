@@ -12,7 +12,7 @@ import { ChipChoice } from '../controls/chip';
 import { DayPicker } from '../controls/day_picker';
 import { Field, Problem, TextBox } from '../controls/field';
 import { PickerButton } from '../controls/picker_button';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { sheetFooter, SheetScroll, useIsCramped } from './sheet';
 
 function DayField({ editor: { climb, today, problems, change } }) {
@@ -44,7 +44,7 @@ export function ClimbForm({ editor, onChangePeak, onSave, onSaveAnother, onDelet
   };
 
   const counter = (
-    <Words kind="small" colour={problems.notes ? 'darkRed' : 'muted'}>{`${editor.length}/${NOTES_LIMIT}`}</Words>
+    <AppText kind="small" colour={problems.notes ? 'darkRed' : 'muted'}>{`${editor.length}/${NOTES_LIMIT}`}</AppText>
   );
   const second = editor.isEdit ? (
     <Button testID="climb-delete" kind="dangerOutline" label={t('climb.delete')} onPress={onDelete} />

@@ -8,7 +8,7 @@ export function DeleteAccountDialog() {
   const { t } = useWording();
   const [typed, setTyped] = useState('');
   const [{ busy, problem }, setAttempt] = useState({});
-  const word = t('settings.delete_word');
+  const word = t('account.delete_word');
 
   function deleteAccount() {
     setAttempt({ busy: true });
@@ -20,14 +20,14 @@ export function DeleteAccountDialog() {
   const disabled = busy || typed.trim().toUpperCase() !== word;
   return (
     <Dialog
-      title={t('settings.delete_title')}
-      text={t('settings.delete_text')}
-      confirm={{ label: t('settings.delete'), busy, disabled, onPress: deleteAccount }}
+      title={t('account.delete_title')}
+      text={t('account.delete_text')}
+      confirm={{ label: t('account.delete'), busy, disabled, onPress: deleteAccount }}
     >
       <TextField
         testID="delete-word"
-        label={t('settings.delete_prompt', { word })}
-        problem={problem && t(`settings.${problem}`)}
+        label={t('account.delete_prompt', { word })}
+        problem={problem && t(`account.${problem}`)}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

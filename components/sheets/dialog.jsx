@@ -4,7 +4,7 @@ import { closeDialog } from '../../state/overlays';
 import { useWording } from '../../state/use_wording';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { GUTTER, surfaces } from '../theme';
 import { Layer } from './layer';
 
@@ -15,10 +15,10 @@ export function Dialog({ title, text, confirm, children }) {
     <Layer label={title} onClose={closeDialog}>
       <View style={[styles.card, { marginTop: useSafeAreaInsets().top + GUTTER }]}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Words role="heading" aria-level={2} kind="title">
+          <AppText role="heading" aria-level={2} kind="title">
             {title}
-          </Words>
-          <Words kind="paragraph">{text}</Words>
+          </AppText>
+          <AppText kind="paragraph">{text}</AppText>
           {children}
           <ButtonRow>
             <Button testID="dialog-cancel" kind="outline" label={t('common.cancel')} onPress={closeDialog} />

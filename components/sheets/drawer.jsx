@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours, GUTTER, surfaces, TOUCH } from '../theme';
 
 const MOTION = { duration: 220 };
@@ -25,13 +25,13 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Words role="heading" aria-level={2} kind="title" maxScale={HEADER_SCALE}>
+          <AppText role="heading" aria-level={2} kind="title" maxScale={HEADER_SCALE}>
             {title}
-          </Words>
+          </AppText>
           {line && (
-            <Words kind="small" colour="muted" maxScale={HEADER_SCALE}>
+            <AppText kind="small" colour="muted" maxScale={HEADER_SCALE}>
               {line}
-            </Words>
+            </AppText>
           )}
         </View>
         {after}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { closeOverlays } from '../../state/overlays';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours } from '../theme';
 import { Sheet, SheetScroll } from './sheet';
 
@@ -28,8 +28,8 @@ export function OptionsSheet({ title, options, value, onChoose }) {
             style={styles.option}
           >
             <View style={styles.label}>
-              <Words kind={option.value === value ? 'strong' : 'body'}>{option.label}</Words>
-              {option.whyNot && <Words kind="small">{option.whyNot}</Words>}
+              <AppText kind={option.value === value ? 'strong' : 'body'}>{option.label}</AppText>
+              {option.whyNot && <AppText kind="small">{option.whyNot}</AppText>}
             </View>
             {option.value === value && <Icon shape={faCheck} size={18} colour="navy" />}
           </Tappable>

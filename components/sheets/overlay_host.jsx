@@ -1,6 +1,6 @@
 import { closeOverlays, useOverlays } from '../../state/overlays';
-import { CrashGuard } from '../layout/crash_guard';
-import { Underlay } from '../layout/underlay';
+import { CrashGuard } from '../crash_guard';
+import { Underlay } from './underlay';
 import { ClimbSheet } from './climb_sheet';
 import { DeleteAccountDialog } from './delete_account_dialog';
 import { ConfirmDialog } from './dialog';

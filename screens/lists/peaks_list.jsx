@@ -15,7 +15,7 @@ import { usePosition, usePositionWatch } from '../../state/position_hooks';
 import { useWording } from '../../state/use_wording';
 
 export function PeaksList() {
-  const { t, way, language } = useWording();
+  const { t, distanceAndPoint, language } = useWording();
   const filters = useFilters();
   const climbed = useClimbed();
   const byDistance = filters.sort === 'distance';
@@ -52,7 +52,7 @@ export function PeaksList() {
               testID={`peak-row-${item.id}`}
               peak={item}
               climbed={climbed.has(item.id)}
-              distance={position && way(position, item).distance}
+              distance={position && distanceAndPoint(position, item).distance}
             />
           </View>
         )}

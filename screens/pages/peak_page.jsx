@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClimbCard } from '../../components/cards/climb_card';
 import { EmptyCard } from '../../components/cards/empty_card';
-import { GuideCard } from '../../components/cards/guide_card';
+import { PeakGuide } from './peak_guide';
 import { SectionHeading } from '../../components/layout/headings';
 import { GUTTER } from '../../components/theme';
 import { findPeak } from '../../rules/catalogue.js';
@@ -36,7 +36,7 @@ export function PeakPage({ route }) {
       contentContainerStyle={[styles.page, { paddingBottom: GUTTER + bottom }]}
       ListHeaderComponent={
         <View style={styles.header}>
-          {peak ? <GuideCard peak={peak} /> : <EmptyCard text={t('peak.unknown')} />}
+          {peak ? <PeakGuide peak={peak} /> : <EmptyCard text={t('peak.unknown')} />}
           {climbs.length > 0 && <SectionHeading>{t('peak.your_climbs')}</SectionHeading>}
         </View>
       }

@@ -41,7 +41,7 @@ export function createPosition({ locator, clock, permission }) {
   function startWatching() {
     let latest = store.getState().fix;
     let cancelTimeout = () => {};
-    const whileCurrent = (handle) => (value) => watch === own && handle(value);
+    const whileCurrent = (handle) => (value) => watch === thisWatch && handle(value);
     const timeOutAfter = (delay) => {
       cancelTimeout();
       cancelTimeout = clock.after(delay, () => store.setState({ status: 'timed_out', fix: latest }));
@@ -64,13 +64,13 @@ export function createPosition({ locator, clock, permission }) {
     });
 
     const unwatch = locator.watch({ onFix, onDenied: whileCurrent(deny) });
-    const own = {
+    const thisWatch = {
       end() {
         cancelTimeout();
         unwatch();
       },
     };
-    watch = own;
+    watch = thisWatch;
     store.setState({ status: 'searching' });
     timeOutAfter(SEARCH_MS);
     locator.lastFix().then(onOldFix, () => {});

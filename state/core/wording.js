@@ -1,48 +1,76 @@
 import { I18n } from 'i18n-js';
-import bg from '../../locales/bg.json' with { type: 'json' };
-import en from '../../locales/en.json' with { type: 'json' };
+import { bg } from '../../locales/bg.js';
+import { en } from '../../locales/en.js';
 import { mountainOf, rangeOf } from '../../rules/catalogue.js';
-import { dayParts, localDay, localTime } from '../../rules/days.js';
+import { knownDate, precisionOf } from '../../rules/climb_date.js';
+import { localDay, localTime } from '../../rules/days.js';
 import { compassPoint, distanceKm } from '../../rules/distance.js';
+
+const LOCALES = { en: 'en-GB', bg: 'bg-BG' };
+const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1, useGrouping: false };
+
+/** Intl's formatters are slow to make, so each waits until it is needed. */
+function once(make) {
+  let made;
+  return () => (made ??= make());
+}
 
 /** Everything that turns data into words, for one language. */
 export function createWording(language) {
   // Bulgarian counts as English does (one, other), so the library's default plural rule serves both.
   const i18n = new I18n({ [language]: { en, bg }[language] }, { locale: language });
   const t = (key, values) => i18n.t(key, values);
-  const [months, shortMonths, decimalMark] = [t('date.months'), t('date.short_months'), t('units.decimal_mark')];
+  const locale = LOCALES[language];
+  const decimals = once(() => new Intl.NumberFormat(locale, ONE_DECIMAL));
+  const dateWriter = (parts) => {
+    const format = once(() => new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' }));
+    // Read and written in the same zone, so the phone's own cannot move the day.
+    return (day) => format().format(new Date(`${day}T12:00:00Z`));
+  };
+  const day = dateWriter({ day: 'numeric', month: 'long', year: 'numeric' });
+  const monthOfYear = dateWriter({ month: 'long', year: 'numeric' });
+  const monthAlone = dateWriter({ month: 'long' });
+  const monthName = (month) => monthAlone(`2000-${String(month).padStart(2, '0')}-01`);
 
-  const own = (record, field) => record[`${field}_${language}`];
-  const km = (kilometres) => t('units.km', { value: kilometres.toFixed(1).replace('.', decimalMark) });
+  const localText = (record, field) => record[`${field}_${language}`];
+  const km = (kilometres) => t('units.km', { value: decimals().format(kilometres) });
 
-  function day(text) {
-    const { year, month, date } = dayParts(text);
-    return t('date.long', { date, month: months[month - 1], year });
+  /** Says only what is known of a climb's date. */
+  function climbDate(climb) {
+    const write = { day, month: monthOfYear, year: () => knownDate(climb) }[precisionOf(climb)];
+    return write ? write(climb.climbed_on) : t('date.unknown');
   }
 
   return {
     language,
     t,
     /** A catalogue field in this language. */
-    own,
+    localText,
     km,
     day,
     metres: (value) => t('units.metres', { value }),
-    shortMonth: (month) => shortMonths[month - 1],
+    climbDate,
+    monthName,
+    weekday: dateWriter({ weekday: 'long' }),
+    // Intl's short Bulgarian month is a number.
+    shortMonth: (month) => monthName(month).slice(0, 3).toUpperCase(),
 
     moment: (at, today) => (localDay(at) === today ? localTime(at) : `${day(localDay(at))}, ${localTime(at)}`),
 
     /** How far a peak is, and which way. */
-    way: (from, peak) => ({ distance: km(distanceKm(from, peak)), point: t(`compass.${compassPoint(from, peak)}`) }),
+    distanceAndPoint: (from, peak) => ({
+      distance: km(distanceKm(from, peak)),
+      point: t(`compass.${compassPoint(from, peak)}`),
+    }),
 
     /** Tells apart the two peaks that share a name. */
     fullName(peak) {
       const mountain = mountainOf(peak, language);
-      return mountain ? `${own(peak, 'name')} (${mountain})` : own(peak, 'name');
+      return mountain ? `${localText(peak, 'name')} (${mountain})` : localText(peak, 'name');
     },
 
     /** Mountain and range, with no name said twice. */
     whereabouts: (peak) =>
-      [...new Set([mountainOf(peak, language), own(rangeOf(peak), 'name')])].filter(Boolean).join(' · '),
+      [...new Set([mountainOf(peak, language), localText(rangeOf(peak), 'name')])].filter(Boolean).join(' · '),
   };
 }

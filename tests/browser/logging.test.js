@@ -25,7 +25,7 @@ browserTest('checks 1, 2 and 12: a guest signs in from a peak, logs it, and keep
   await phone.count(1);
 });
 
-browserTest('checks 3 to 5 and case 2: dates are checked, and a climb is edited and deleted', async (world) => {
+browserTest('checks 3 to 5: dates are checked, and a climb is edited and deleted', async (world) => {
   const phone = await world.openPhone();
   await phone.signIn();
   await phone.sees('No summits yet — pick your first peak.');
@@ -53,7 +53,7 @@ browserTest('checks 3 to 5 and case 2: dates are checked, and a climb is edited 
   await phone.sees('1 climb of 1 peak');
 });
 
-browserTest('cases 1 and 3: just past midnight in Sofia is 1 January there and in New York', async (world) => {
+browserTest('just past midnight in Sofia is 1 January there and in New York', async (world) => {
   const at = (time) => (context) => context.clock.install({ time: new Date(time) });
   const sofia = await world.openPhone({ prepare: at('2025-12-31T21:58:00Z') });
   const email = await sofia.signIn();
@@ -74,7 +74,7 @@ browserTest('cases 1 and 3: just past midnight in Sofia is 1 January there and i
   }
 });
 
-browserTest('case 4: a double tap on Save makes one climb, and leaves the unlock sheet open', async (world) => {
+browserTest('a double tap on Save makes one climb, and leaves the unlock sheet open', async (world) => {
   const phone = await world.openPhone();
   await phone.signIn();
   await phone.tap('log-climb');
@@ -84,7 +84,7 @@ browserTest('case 4: a double tap on Save makes one climb, and leaves the unlock
   assert.equal(await phone.find('latest-climb').count(), 1);
 });
 
-browserTest('case 5: notes survive a swipe, a tap outside, the Back button and a reload', async (world) => {
+browserTest('notes survive a swipe, a tap outside, the Back button and a reload', async (world) => {
   const phone = await world.openPhone();
   const { page } = phone;
   await phone.signIn();
@@ -110,22 +110,19 @@ browserTest('case 5: notes survive a swipe, a tap outside, the Back button and a
   await page.getByTestId('climb-notes').waitFor({ state: 'detached' });
 });
 
-browserTest(
-  'case 6: 600 long climbs load after a restart with no server, and the diary draws only some',
-  async (world) => {
-    const hiker = await world.server.signIn();
-    await hiker.putAll(manyClimbs(600, { notes: 'я'.repeat(2000) }));
-    const phone = await world.openPhone();
-    await phone.signIn(hiker.email);
-    await phone.context.route(/\/(climbs|achievements)/, (route) => route.abort());
-    await phone.page.reload();
-    await phone.tap('tab-diary');
-    await phone.sees('600 climbs of 30 peaks');
-    assert.ok((await phone.find('diary-row').count()) < 100);
-  },
-);
+browserTest('600 long climbs load after a restart with no server, and the diary draws only some', async (world) => {
+  const hiker = await world.server.signIn();
+  await hiker.putAll(manyClimbs(600, { notes: 'я'.repeat(2000) }));
+  const phone = await world.openPhone();
+  await phone.signIn(hiker.email);
+  await phone.context.route(/\/(climbs|achievements)/, (route) => route.abort());
+  await phone.page.reload();
+  await phone.tap('tab-diary');
+  await phone.sees('600 climbs of 30 peaks');
+  assert.ok((await phone.find('diary-row').count()) < 100);
+});
 
-browserTest('case 7: with storage really full, Save says so and keeps the form', async (world) => {
+browserTest('with storage really full, Save says so and keeps the form', async (world) => {
   const phone = await world.openPhone();
   await phone.signIn();
   await phone.page.evaluate(() => {
@@ -147,7 +144,7 @@ browserTest('case 7: with storage really full, Save says so and keeps the form',
 });
 
 browserTest(
-  'case 8: with 15 lines of notes and a keyboard’s worth of screen gone, the caret and Save are in view',
+  'with 15 lines of notes and a keyboard’s worth of screen gone, the caret and Save are in view',
   async (world) => {
     const phone = await world.openPhone({ width: 320, height: 568, locale: 'bg-BG' });
     await phone.signIn();
@@ -171,7 +168,7 @@ browserTest(
   },
 );
 
-browserTest('cases 9 and 10: search works in the list and in the picker', async (world) => {
+browserTest('search works in the list and in the picker', async (world) => {
   const phone = await world.openPhone();
   await phone.signIn();
   await phone.tap('tab-peaks');

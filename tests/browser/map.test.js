@@ -31,27 +31,24 @@ const firstNear = (phone, name) =>
 const markerShows = (phone, peakId, art) =>
   phone.page.locator(`[data-testid=marker-${peakId}][data-art=${art}]`).waitFor();
 
-browserTest(
-  'check 8 and case 14: denied, Bulgaria and a banner; granted later, distances without a reload',
-  async (world) => {
-    const phone = await guestOnMap(world, { permissions: [] });
-    await phone.sees('Location off — distances hidden');
-    assert.doesNotMatch(await phone.page.innerText('body'), /\d km/);
-    const countryView = await markerPoint(phone, 'botev');
-    await phone.tap('near-row-musala');
-    await markerPoint(phone, 'botev');
-    await phone.page.reload();
-    assert.deepEqual(await markerPoint(phone, 'botev'), countryView);
-    await phone.tap('tab-peaks');
-    await phone.tap('sort');
-    assert.equal(await phone.find('option-distance').isDisabled(), true);
-    await phone.tap('sheet-close');
-    await phone.tap('tab-map');
-    await phone.moveTo(SOFIA);
-    await phone.context.grantPermissions(['geolocation']);
-    await firstNear(phone, 'Dupevitsa');
-  },
-);
+browserTest('check 8: denied, Bulgaria and a banner; granted later, distances without a reload', async (world) => {
+  const phone = await guestOnMap(world, { permissions: [] });
+  await phone.sees('Location off — distances hidden');
+  assert.doesNotMatch(await phone.page.innerText('body'), /\d km/);
+  const countryView = await markerPoint(phone, 'botev');
+  await phone.tap('near-row-musala');
+  await markerPoint(phone, 'botev');
+  await phone.page.reload();
+  assert.deepEqual(await markerPoint(phone, 'botev'), countryView);
+  await phone.tap('tab-peaks');
+  await phone.tap('sort');
+  assert.equal(await phone.find('option-distance').isDisabled(), true);
+  await phone.tap('sheet-close');
+  await phone.tap('tab-map');
+  await phone.moveTo(SOFIA);
+  await phone.context.grantPermissions(['geolocation']);
+  await firstNear(phone, 'Dupevitsa');
+});
 
 browserTest(
   'check 9: Near me matches an independent haversine, follows the hiker, and sends the position nowhere',
@@ -78,25 +75,22 @@ browserTest(
   },
 );
 
-browserTest(
-  'case 11: a position that never comes blocks nothing, is asked for once, and ends in Retry',
-  async (world) => {
-    const prepare = (context) =>
-      context.addInitScript(() => {
-        window.requests = 0;
-        navigator.geolocation.watchPosition = navigator.geolocation.getCurrentPosition = () => ++window.requests;
-      });
-    const phone = await world.openPhone({ position: SOFIA, prepare });
-    await phone.signIn();
-    await phone.tap('tab-map');
-    await phone.sees('Finding your position');
-    assert.equal(await phone.find(/^marker-/).count(), 39);
-    await phone.find('location-ask').waitFor();
-    assert.equal(await phone.page.evaluate(() => window.requests), 1);
-  },
-);
+browserTest('a position that never comes blocks nothing, is asked for once, and ends in Retry', async (world) => {
+  const prepare = (context) =>
+    context.addInitScript(() => {
+      window.requests = 0;
+      navigator.geolocation.watchPosition = navigator.geolocation.getCurrentPosition = () => ++window.requests;
+    });
+  const phone = await world.openPhone({ position: SOFIA, prepare });
+  await phone.signIn();
+  await phone.tap('tab-map');
+  await phone.sees('Finding your position');
+  assert.equal(await phone.find(/^marker-/).count(), 39);
+  await phone.find('location-ask').waitFor();
+  assert.equal(await phone.page.evaluate(() => window.requests), 1);
+});
 
-browserTest('case 12: Musala turns green, then grey, among 39 markers', async (world) => {
+browserTest('Musala turns green, then grey, among 39 markers', async (world) => {
   const phone = await world.openPhone();
   await phone.signIn();
   await phone.tap('tab-map');
@@ -115,7 +109,7 @@ browserTest('case 12: Musala turns green, then grey, among 39 markers', async (w
   assert.equal(await phone.page.getByTestId(/^marker-/).count(), 39);
 });
 
-browserTest('case 13: either of an overlapping pair is two taps away, by the list or by its marker', async (world) => {
+browserTest('either of an overlapping pair is two taps away, by the list or by its marker', async (world) => {
   const phone = await guestOnMap(world);
   for (const [peakId, way] of [
     ['strazha', 'pile-row'],

@@ -88,7 +88,7 @@ test('the diary says why the server refused a climb', async () => {
   await expectFirstRow(/Conflict.*Not synced\. Date cannot be in the future/);
 });
 
-test('case 21: an unreadable token asks for sign-in, and the diary is still there', async () => {
+test('an unreadable token asks for sign-in, and the diary is still there', async () => {
   const { email } = await launchSignedIn();
   await setOnline(false);
   await log('ruy');

@@ -59,7 +59,7 @@ test('check 2: a first climb gives a toast, the unlock sheet, a tick and 1/39, w
   await expectCount(1);
 });
 
-test('check 3 and case 2: tomorrow, 1899 and long notes disable Save and say why; 1968 saves', async () => {
+test('check 3: tomorrow, 1899 and long notes disable Save and say why; 1968 saves', async () => {
   await launchSignedIn();
   await openForm('musala');
   await pickDay(localDay(Date.now() + DAY));
@@ -124,7 +124,7 @@ test('check 6: "Save and log another" keeps the date, and a finished range unloc
   );
 });
 
-test('case 3: past midnight, the default date and "future" follow the new day', async () => {
+test('past midnight, the default date and "future" follow the new day', async () => {
   await launchSignedIn();
   await openForm('musala');
   const tomorrow = Date.now() + DAY;
@@ -136,7 +136,7 @@ test('case 3: past midnight, the default date and "future" follow the new day', 
   expect([Boolean(shown), disabled]).toEqual([true, false]);
 });
 
-test('case 4: two fast taps on Save make one climb', async () => {
+test('two fast taps on Save make one climb', async () => {
   await launchSignedIn(['ruy']);
   await openForm('viden');
   const button = screen.getByTestId('climb-save');
@@ -145,7 +145,7 @@ test('case 4: two fast taps on Save make one climb', async () => {
   expect(await diaryRows()).toHaveLength(2);
 });
 
-test('case 5: notes survive the Back button and a killed app, stay with their peak, and go once saved', async () => {
+test('notes survive the Back button and a killed app, stay with their peak, and go once saved', async () => {
   await launchSignedIn();
   await openForm('musala');
   await type('climb-notes', 'Half a thought');
@@ -163,7 +163,7 @@ test('case 5: notes survive the Back button and a killed app, stay with their pe
   expect(screen.queryByText(/unsaved notes/)).toBeNull();
 });
 
-test('case 7: on a full disk Save says that it failed and keeps the form', async () => {
+test('on a full disk Save says that it failed and keeps the form', async () => {
   await launchSignedIn();
   await setOnline(false);
   await openForm('musala');
@@ -177,7 +177,7 @@ test('case 7: on a full disk Save says that it failed and keeps the form', async
   expect(await diaryRows()).toHaveLength(1);
 });
 
-test('case 8: when the keyboard leaves little room, the notes shrink and Save stays outside the scroll', async () => {
+test('when the keyboard leaves little room, the notes shrink and Save stays outside the scroll', async () => {
   await launchSignedIn();
   await openForm('musala');
   await type('climb-notes', 'Line\n'.repeat(15));

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BULGARIA_CORNERS, screenPoint } from '../../rules/camera.js';
+import { BULGARIA_CORNERS, screenPoint } from '../../rules/map/camera.js';
 import { findPeak, PEAKS } from '../../rules/catalogue.js';
 import { referenceKm, referenceOrder } from '../support/reference_distance.js';
 import { SOFIA } from '../support/samples.js';
@@ -58,7 +58,7 @@ function expectBulgariaInView() {
   expect([first.x > 0, first.x < 30, first.y > 0, last.x < size.width, last.y < size.height]).not.toContain(false);
 }
 
-test('check 8 and case 14: denied, the map shows Bulgaria and a banner; granted in settings, distances appear', async () => {
+test('check 8: denied, the map shows Bulgaria and a banner; granted in settings, distances appear', async () => {
   await launchSignedIn();
   expect(hardware.prompts).toBe(0);
   await openMap();
@@ -108,7 +108,7 @@ test('the list follows the hiker, but not under a finger', async () => {
   await waitFor(() => expect(nearIds()[0]).toBe('golemi-vrah-ezdimirska'));
 });
 
-test('case 11: with no position the map works at once, on one watch, and offers the last fix and Retry', async () => {
+test('with no position the map works at once, on one watch, and offers the last fix and Retry', async () => {
   Object.assign(hardware, { permission: 'granted', lastPosition: locationAt(SOFIA, { age: 3600000 }) });
   await launchSignedIn();
   await openMap();
@@ -130,7 +130,7 @@ test('services that are off, and an approximate fix, have their own words and wa
   expect(screen.queryByTestId('log-summit')).toBeNull();
 });
 
-test('case 12: a marker turns green on a save and grey on a delete, among 39', async () => {
+test('a marker turns green on a save and grey on a delete, among 39', async () => {
   await launchSignedIn();
   await openMap();
   await openPeak('musala');
@@ -148,7 +148,7 @@ test('case 12: a marker turns green on a save and grey on a delete, among 39', a
   expect([markerArt('musala'), screen.getAllByTestId(/^marker-/).length]).toEqual(['unclimbed', 39]);
 });
 
-test.each(['strazha', 'lyubash'])('case 13: from the whole country, %s is two taps away', async (peakId) => {
+test.each(['strazha', 'lyubash'])('from the whole country, %s is two taps away', async (peakId) => {
   await launchSignedIn();
   await openMap();
   await tap('marker-strazha');

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import bg from '../../locales/bg.json' with { type: 'json' };
-import en from '../../locales/en.json' with { type: 'json' };
+import { bg } from '../../locales/bg.js';
+import { en } from '../../locales/en.js';
 import { findPeak } from '../../rules/catalogue.js';
 import { createWording } from '../../state/core/wording.js';
 

@@ -11,7 +11,7 @@ const SEEDED = { seed: 39 };
 const DAY = 86400000;
 const anyDay = fc.integer({ min: -25566, max: 25000 }).map((days) => timestamp(days * DAY).slice(0, 10));
 
-test('case 1: today is the local day', () => {
+test('today is the local day', () => {
   const moment = Date.parse('2025-12-31T22:30:00.000Z');
   process.env.TZ = 'Europe/Sofia';
   assert.equal(localDay(moment), '2026-01-01');
@@ -30,7 +30,7 @@ test('a day passes through the date picker unchanged, and has one day before it,
   );
 });
 
-test('case 2: days from 1900 to today are allowed', () => {
+test('days from 1900 to today are allowed', () => {
   const problems = [
     '1968-08-15',
     '1900-01-01',

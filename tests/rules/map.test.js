@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { fitCamera, keepOnBundledMap, RELIEF_CORNERS, screenPoint } from '../../rules/camera.js';
+import { fitCamera, keepOnBundledMap, RELIEF_CORNERS, screenPoint } from '../../rules/map/camera.js';
 import { findPeak, PEAKS } from '../../rules/catalogue.js';
 import { compassPoint, distanceKm, summitAt } from '../../rules/distance.js';
-import { placeLabels } from '../../rules/map_labels.js';
-import { peaksUnderTap } from '../../rules/map_taps.js';
+import { placeLabels } from '../../rules/map/labels.js';
+import { peaksUnderTap } from '../../rules/map/taps.js';
 import { referenceBearing, referenceKm } from '../support/reference_distance.js';
 
 const SEEDED = { seed: 39, numRuns: 300 };
@@ -56,7 +56,7 @@ test('the bundled map always fills the view', () => {
   );
 });
 
-test('case 13: a tap on a pile names every peak in it, and up close only one', () => {
+test('a tap on a pile names every peak in it, and up close only one', () => {
   const strazha = findPeak('strazha');
   const under = (zoom) => peaksUnderTap(PEAKS, strazha, zoom).map(({ id }) => id);
   assert.deepEqual(under(6.3).slice(0, 2), ['strazha', 'lyubash']);

@@ -8,7 +8,7 @@ import { SOFIA } from '../support/samples.js';
 const found = (query) => searchPeaks(query).map(({ id }) => id);
 const firstHits = (queries) => queries.map((query) => found(query)[0]);
 
-test('case 9: either script, mountains, aliases and typos', () => {
+test('either script, mountains, aliases and typos', () => {
   assert.deepEqual(firstHits(['rui', 'връх Ботев', 'Рила', 'Кадийца', 'musalla']), [
     'ruy',
     'botev',
@@ -25,7 +25,7 @@ test('case 9: either script, mountains, aliases and typos', () => {
   ]);
 });
 
-test('case 10: both Golemi Vrah come first, and the mountain picks one', () => {
+test('both Golemi Vrah come first, and the mountain picks one', () => {
   assert.deepEqual(found('големи връх').slice(0, 2), ['golemi-vrah-erulska', 'golemi-vrah-ezdimirska']);
   assert.equal(found('големи връх ездимирска')[0], 'golemi-vrah-ezdimirska');
 });

@@ -68,7 +68,7 @@ for (const [name, start] of Object.entries({ 'the server': startLocalApi, 'the s
       assert.deepEqual(await hiker.pullAll(), [gone]);
     });
 
-    test('case 15: accepts a day that has begun somewhere, and any day on a deleted row', async (t) => {
+    test('accepts a day that has begun somewhere, and any day on a deleted row', async (t) => {
       const hiker = await (await start(t)).signIn();
       const statusOf = async (changes) => (await hiker.put(randomUUID(), changes)).status;
       assert.equal(await statusOf({ climbed_on: '2026-07-12' }), 200);

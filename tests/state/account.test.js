@@ -20,7 +20,7 @@ const endTokens = (server) => server.db.deleteFrom('tokens').execute();
 const diskText = (phone) => [...phone.disk].join('\n');
 const lose = () => Promise.reject(new Error('Lost'));
 
-test('case 19: after a 401 another account never sees the pending climbs, and they upload on return', async (t) => {
+test('after a 401 another account never sees the pending climbs, and they upload on return', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
   await Promise.all([phone.save({ notes: 'One' }), phone.save({ notes: 'Two' })]);
   await phone.session().diary.keepDraft('peak-ruy', { climbed_on: '2026-07-01', notes: 'Private' });
@@ -52,7 +52,7 @@ test('a late 401 for an earlier account does not sign out the next one', async (
   assert.equal(phone.session().email, next);
 });
 
-test('case 21: an unreadable token asks for sign-in and loses no row', async (t) => {
+test('an unreadable token asks for sign-in and loses no row', async (t) => {
   const { email, phone } = await phoneWithDiary(t);
   await phone.save({ notes: 'Pending' });
   const { read } = phone.vault;
@@ -63,7 +63,7 @@ test('case 21: an unreadable token asks for sign-in and loses no row', async (t)
   assert.deepEqual((await phone.signIn(email)).notes(), ['Pending', 'Synced']);
 });
 
-test('case 22: signing out clears the synced diary, and signing in brings it back', async (t) => {
+test('signing out clears the synced diary, and signing in brings it back', async (t) => {
   const { email, phone } = await phoneWithDiary(t);
   await phone.account.signOut();
   await phone.sync();
@@ -87,7 +87,7 @@ test('signing out with no connection keeps unsynced climbs, and tells the server
   assert.deepEqual((await phone.signIn(email)).notes(), ['Synced', 'Unsynced']);
 });
 
-test('case 23: after a restore from backup, phones upload what it lacks, even a whole account', async (t) => {
+test('after a restore from backup, phones upload what it lacks, even a whole account', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
   const folder = scratchFolder();
   t.after(folder.remove);

@@ -7,7 +7,7 @@ import { newEmail } from '../support/samples.js';
 const newPhone = async (t) => signedInPhone(await startLocalApi(t), newEmail());
 const keyOf = (phone, id) => [...phone.disk.keys()].find((key) => key.endsWith(id));
 
-test('case 6: 600 climbs with 2,000 Cyrillic letters each load after a restart, from small rows', async (t) => {
+test('600 climbs with 2,000 Cyrillic letters each load after a restart, from small rows', async (t) => {
   const phone = await newPhone(t);
   const notes = 'я'.repeat(2000);
   for (let count = 0; count < 600; count++) await phone.save({ notes });
@@ -16,7 +16,7 @@ test('case 6: 600 climbs with 2,000 Cyrillic letters each load after a restart, 
   assert.ok([...phone.disk.values()].every((value) => Buffer.byteLength(value) < 5000));
 });
 
-test('case 7: a save to a full disk fails and shows nothing', async (t) => {
+test('a save to a full disk fails and shows nothing', async (t) => {
   const phone = await newPhone(t);
   phone.diskFull = true;
   await assert.rejects(phone.save());
@@ -24,7 +24,7 @@ test('case 7: a save to a full disk fails and shows nothing', async (t) => {
 });
 
 for (const damage of ['{"format":1,"val', 'null', '{"format":1,"value":{"peak_id":"musala"}}']) {
-  test(`case 7: beside a row damaged to ${damage} the others load, and the server repairs it`, async (t) => {
+  test(`beside a row damaged to ${damage} the others load, and the server repairs it`, async (t) => {
     const phone = await newPhone(t);
     const id = await phone.save({ notes: 'Damaged' });
     await phone.save({ notes: 'Whole' });

@@ -34,7 +34,7 @@ test('needing the position never prompts', async () => {
   assert.deepEqual([state().status, phone.prompts, phone.watches.size], ['not_asked', 0, 0]);
 });
 
-test('case 11: two screens share one watch, which gives up within 10 s, keeps the last fix, and can retry', async () => {
+test('two screens share one watch, which gives up within 10 s, keeps the last fix, and can retry', async () => {
   const lastFix = { ...SOFIA, accuracy: 10, at: 90 * HOUR };
   const { phone, clock, position, report, state } = await watched({ lastFix });
   position.need();

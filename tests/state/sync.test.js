@@ -19,7 +19,7 @@ async function phonesOfOneHiker(t, count) {
 const isClimbUpload = ({ method, url }) => method === 'put' && url.startsWith('/climbs');
 const ourError = (status, code, headers = {}) => ({ status, headers, data: { error: { code, message: code } } });
 
-test('case 16: a climb logged offline reaches a phone that pulled in the meantime', async (t) => {
+test('a climb logged offline reaches a phone that pulled in the meantime', async (t) => {
   const {
     server,
     phones: [a, b],
@@ -34,7 +34,7 @@ test('case 16: a climb logged offline reaches a phone that pulled in the meantim
   assert.deepEqual(b.notes(), ['Saturday', 'Sunday']);
 });
 
-test('case 17: a delete beats an older offline edit everywhere, and the badge stays', async (t) => {
+test('a delete beats an older offline edit everywhere, and the badge stays', async (t) => {
   const {
     server,
     email,
@@ -55,7 +55,7 @@ test('case 17: a delete beats an older offline edit everywhere, and the badge st
   }
 });
 
-test('case 18: an edit made during an upload outlives the reply, and is sent', async (t) => {
+test('an edit made during an upload outlives the reply, and is sent', async (t) => {
   const {
     phones: [a, b],
   } = await phonesOfOneHiker(t, 2);
@@ -74,7 +74,7 @@ test('case 18: an edit made during an upload outlives the reply, and is sent', a
   assert.deepEqual(b.notes(), ['v2']);
 });
 
-test('case 20: a clock that is a year fast freezes no row and blocks no pull', async (t) => {
+test('a clock that is a year fast freezes no row and blocks no pull', async (t) => {
   const {
     phones: [a, b],
   } = await phonesOfOneHiker(t, 2);

@@ -14,9 +14,9 @@ export function httpClient(baseURL, codeFor, options) {
   }
 
   function hiker(session) {
-    const own = (method, url, data) => call(method, url, data, { authorization: `Bearer ${session.token}` });
-    const put = (id, changes) => own('PUT', `/climbs/${id}`, climbBody(changes));
-    const pull = async (since) => (await own('GET', since ? `/climbs?since=${since}` : '/climbs')).data;
+    const callSignedIn = (method, url, data) => call(method, url, data, { authorization: `Bearer ${session.token}` });
+    const put = (id, changes) => callSignedIn('PUT', `/climbs/${id}`, climbBody(changes));
+    const pull = async (since) => (await callSignedIn('GET', since ? `/climbs?since=${since}` : '/climbs')).data;
 
     async function putAll(bodies) {
       for (let start = 0; start < bodies.length; start += 50) {
@@ -28,7 +28,7 @@ export function httpClient(baseURL, codeFor, options) {
       const page = await pull(since);
       return page.more ? [...page.climbs, ...(await pullAll(page.cursor))] : page.climbs;
     }
-    return { ...session, call: own, put, putAll, pull, pullAll };
+    return { ...session, call: callSignedIn, put, putAll, pull, pullAll };
   }
 
   return { url: baseURL, call, signIn, hiker };

@@ -10,10 +10,10 @@ const OTHERS = PEAKS.filter(({ id }) => !TO_COME.includes(id));
 const [NOTEBOOK, LAST] = [OTHERS.slice(0, 30), OTHERS.slice(30)];
 
 /** Logs each peak with a date long past, and resolves to the number of badges that this earned. */
-async function copyIn(phone, peaks, { own, stop }) {
+async function copyIn(phone, peaks, { localText, stop }) {
   await phone.tap('log-climb');
   for (const peak of peaks) {
-    await phone.find('climb-peak-search').fill(own(peak, 'mountain'));
+    await phone.find('climb-peak-search').fill(localText(peak, 'mountain'));
     await phone.page.keyboard.press('Enter');
     await phone.find('climb-date').fill(`${1980 + peak.number}-08-15`);
     await phone.tap('climb-save-another');

@@ -1,8 +1,8 @@
 import L from 'leaflet';
 import outline from '../../../assets/map/outline.json';
 import relief from '../../../assets/map/relief.jpg';
-import { RELIEF_CORNERS } from '../../../rules/camera.js';
-import { afterPaint } from '../../layout/after_paint.js';
+import { RELIEF_CORNERS } from '../../../rules/map/camera.js';
+import { afterPaint } from '../../hooks/after_paint.js';
 import { colours } from '../../palette.js';
 
 export const toLatLng = ({ lat, lon }) => L.latLng(lat, lon);

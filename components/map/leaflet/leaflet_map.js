@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { BUNDLED_MAX_ZOOM, bundledMinZoom } from '../../../rules/camera.js';
+import { BUNDLED_MAX_ZOOM, bundledMinZoom } from '../../../rules/map/camera.js';
 import { addBaseLayers, toLatLng } from './base_layers.js';
 import { watchGestures } from './gestures.js';
 import { labelLayers, markerLayers } from './symbols.js';

@@ -8,22 +8,22 @@ import { useClimbed } from '../../state/diary_hooks';
 import { showToast } from '../../state/overlays';
 import { useFix, useFixIsLive } from '../../state/position_hooks';
 import { useWording } from '../../state/use_wording';
-import { Button } from '../controls/button';
-import { ButtonRow } from '../controls/button_row';
-import { LogButton } from '../controls/log_button';
-import { Words } from '../controls/words';
-import { SectionHeading } from '../layout/headings';
-import { SmallMap } from '../map/small_map';
-import { ClimbedMark } from './climbed_mark';
-import { DifficultyBadge } from './difficulty_badge';
-import { FactsCard } from './facts_card';
-import { NoticeCard } from './notice_card';
+import { Button } from '../../components/controls/button';
+import { ButtonRow } from '../../components/controls/button_row';
+import { LogButton } from '../../components/controls/log_button';
+import { AppText } from '../../components/controls/app_text';
+import { SectionHeading } from '../../components/layout/headings';
+import { SmallMap } from '../../components/map/small_map';
+import { ClimbedMark } from '../../components/cards/climbed_mark';
+import { DifficultyBadge } from '../../components/cards/difficulty_badge';
+import { FactsCard } from '../../components/cards/facts_card';
+import { NoticeCard } from '../../components/cards/notice_card';
 
 function PeakFacts({ peak }) {
-  const { t, own, metres, way, language } = useWording();
+  const { t, localText, metres, distanceAndPoint, language } = useWording();
   const fix = useFix();
   const isLive = useFixIsLive();
-  const range = own(rangeOf(peak), 'name');
+  const range = localText(rangeOf(peak), 'name');
   const mountain = mountainOf(peak, language);
   return (
     <FactsCard
@@ -31,10 +31,10 @@ function PeakFacts({ peak }) {
         [t('peak.elevation'), metres(peak.elevation_m)],
         [t('peak.mountain'), mountain !== range && mountain],
         [t('filters.range'), range],
-        [t('filters.region'), own(peak, 'region')],
+        [t('filters.region'), localText(peak, 'region')],
         [t('filters.difficulty'), <DifficultyBadge key="badge" difficulty={peak.difficulty} />],
-        [t(isLive ? 'peak.from_you' : 'peak.from_last_fix'), fix && t('peak.way', way(fix, peak))],
-        [t('peak.start'), own(peak, 'start')],
+        [t(isLive ? 'peak.from_you' : 'peak.from_last_fix'), fix && t('peak.way', distanceAndPoint(fix, peak))],
+        [t('peak.start'), localText(peak, 'start')],
         // With decimal points in both languages, as maps apps expect them when pasted.
         [t('peak.coordinates'), `${peak.lat.toFixed(5)}, ${peak.lon.toFixed(5)}`],
       ]}
@@ -43,27 +43,28 @@ function PeakFacts({ peak }) {
 }
 
 /** All that the catalogue says of a peak, and what can be done with it. */
-export function GuideCard({ peak }) {
-  const { t, own, fullName } = useWording();
+export function PeakGuide({ peak }) {
+  const { t, localText, fullName } = useWording();
   const navigation = useNavigation();
   const isClimbed = useClimbed().has(peak.id);
-  const caution = own(peak, 'access');
+  const caution = localText(peak, 'access');
   const openOnMap = () => navigation.popTo('Tabs', { screen: 'Map', params: { peak: peak.id } });
-  const getDirections = () => openDirections(peak, own(peak, 'name')).catch(() => showToast(t('peak.no_maps_app')));
+  const getDirections = () =>
+    openDirections(peak, localText(peak, 'name')).catch(() => showToast(t('peak.no_maps_app')));
 
   return (
     <View style={styles.guide}>
       <SmallMap peak={peak} label={t('peak.map_of', { peak: fullName(peak) })} onPress={openOnMap} />
       <View style={styles.standing}>
-        <Words colour="muted">{t('peak.rank', { number: peak.number, total: PEAKS.length })}</Words>
+        <AppText colour="muted">{t('peak.rank', { number: peak.number, total: PEAKS.length })}</AppText>
         {isClimbed && <ClimbedMark />}
       </View>
       <LogButton peakId={peak.id} />
       {caution && <NoticeCard testID="access-caution" tone="caution" text={caution} />}
       <PeakFacts peak={peak} />
-      <Words kind="paragraph">{own(peak, 'description')}</Words>
+      <AppText kind="paragraph">{localText(peak, 'description')}</AppText>
       <SectionHeading>{t('peak.estimate')}</SectionHeading>
-      <Words kind="paragraph">{own(peak, 'difficulty_note')}</Words>
+      <AppText kind="paragraph">{localText(peak, 'difficulty_note')}</AppText>
       <ButtonRow>
         <Button
           testID="open-on-map"
@@ -80,9 +81,9 @@ export function GuideCard({ peak }) {
           onPress={getDirections}
         />
       </ButtonRow>
-      <Words kind="small" colour="muted">
+      <AppText kind="small" colour="muted">
         {t('peak.summit_not_start')}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useOverlays } from '../../state/overlays';
-import { Words } from '../controls/words';
+import { AppText } from '../controls/app_text';
 import { colours, GUTTER, surfaces } from '../theme';
 
 const SHOWN_MS = 3500;
@@ -25,9 +25,9 @@ export function Toast() {
     <View role="status" style={[styles.place, { top: top + 8 }]}>
       {toast && (
         <View testID="toast" style={styles.toast}>
-          <Words kind="strong" colour="white" centred maxScale={LARGEST_SCALE}>
+          <AppText kind="strong" colour="white" centred maxScale={LARGEST_SCALE}>
             {toast.text}
-          </Words>
+          </AppText>
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
-import { afterPaint } from '../components/layout/after_paint';
+import { afterPaint } from '../components/hooks/after_paint';
 import { colours } from '../components/theme';
 import { loadHttp } from '../device/http.web';
 import { useWording } from '../state/use_wording';
@@ -13,15 +13,15 @@ const useParts = create(() => ({}));
 let requested = false;
 
 function fetchParts() {
-  Promise.all([import('./later_parts'), loadHttp()]).then(
+  Promise.all([import('./deferred_parts'), loadHttp()]).then(
     ([parts]) => useParts.setState({ ...parts }),
     () => setTimeout(fetchParts, RETRY_MS),
   );
 }
 
 /** A component that stands for one of the later parts. The first to be shown fetches them all. */
-export function later(name, { quiet } = {}) {
-  return function LaterPart(props) {
+export function deferredPart(name, { quiet } = {}) {
+  return function DeferredPart(props) {
     const { t } = useWording();
     const Part = useParts((parts) => parts[name]);
     useEffect(() => {

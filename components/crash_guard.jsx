@@ -1,9 +1,9 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { useWording } from '../../state/use_wording';
-import { Button } from '../controls/button';
-import { colours, GUTTER } from '../theme';
-import { RuledHeading } from './headings';
+import { useWording } from '../state/use_wording';
+import { Button } from './controls/button';
+import { colours, GUTTER } from './theme';
+import { RuledHeading } from './layout/headings';
 
 function WayBack({ resetErrorBoundary }) {
   const { t } = useWording();
