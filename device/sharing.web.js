@@ -9,9 +9,9 @@ export async function drawImage(view, { width, height }) {
   return new File([image], '39-peaks.png', { type: 'image/png' });
 }
 
-function download(image) {
-  const href = URL.createObjectURL(image);
-  Object.assign(document.createElement('a'), { href, download: image.name }).click();
+function download(file) {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60000);
 }
 
@@ -19,4 +19,19 @@ export async function shareImage(image, title) {
   const content = { files: [image], title };
   if (!navigator.canShare?.(content)) return download(image);
   await navigator.share(content).catch((error) => error.name === 'AbortError' || download(image));
+}
+
+/** Always a download: a file is something to keep, and a desktop's share sheet cannot save one. */
+export async function shareTextFile({ name, mimeType, text }) {
+  download(new File([text], name, { type: mimeType }));
+}
+
+/** Resolves to `shared`, `cancelled` or `copied`, and rejects where the browser allows none of them. */
+export async function shareText(text) {
+  const copy = () => navigator.clipboard.writeText(text).then(() => 'copied');
+  if (!navigator.share) return copy();
+  return navigator.share({ text }).then(
+    () => 'shared',
+    (error) => (error.name === 'AbortError' ? 'cancelled' : copy()),
+  );
 }

@@ -7,6 +7,7 @@ export const links = {
       Tabs: { screens: { Home: '', Peaks: 'peaks', Map: 'map', Diary: 'diary', Settings: 'settings' } },
       Peak: 'peaks/:id',
       Achievements: 'badges',
+      AddMany: 'add-many',
       ShareCard: 'share',
       SignIn: 'sign-in',
       Welcome: 'welcome',

@@ -21,6 +21,7 @@ const Stack = createNativeStackNavigator();
 const PeakPage = deferredPart('PeakPage');
 const AchievementsList = deferredPart('AchievementsList');
 const SharePage = deferredPart('SharePage');
+const AddManyPage = deferredPart('AddManyPage');
 const OverlayHost = deferredPart('OverlayHost', { quiet: true });
 
 const THEME = {
@@ -47,13 +48,19 @@ function Screens() {
   const peakTitle = ({ route }) => ({ title: localText(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
 
   return (
-    <Stack.Navigator screenOptions={HEADER} screenLayout={screenLayout}>
+    // A newcomer's link waits behind Welcome, and opens once they have signed in or gone on as a guest.
+    <Stack.Navigator
+      screenOptions={HEADER}
+      screenLayout={screenLayout}
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
       {isSignedIn || isGuest ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={bare} />
           <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
           <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
           <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
+          <Stack.Screen name="AddMany" component={AddManyPage} options={{ title: t('many.title') }} />
           {!isSignedIn && <Stack.Screen name="SignIn" component={WelcomeScreen} options={bare} />}
         </>
       ) : (
