@@ -29,6 +29,9 @@ const MISSING_ON_PHONES = [
   ...lacking(null, ['toSorted']),
 ];
 
+// Besides those in Expo's own set: the reasons for which the React Compiler silently leaves a component as it is.
+const COMPILER_SKIPS = ['todo', 'syntax', 'invariant', 'hooks', 'capitalized-calls', 'rule-suppression'];
+
 const ICON_ROOT = { name: '@fortawesome/free-solid-svg-icons', message: 'Import each icon by its own path.' };
 
 export default [
@@ -45,7 +48,10 @@ export default [
   },
   {
     files: ['App.js', '{navigation,screens,components,state,device,rules}/**/*.{js,jsx}'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_PHONES] },
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_ON_PHONES],
+      ...Object.fromEntries(COMPILER_SKIPS.map((rule) => [`react-hooks/${rule}`, 'error'])),
+    },
   },
   {
     files: ['rules/**/*.js', 'state/core/**/*.js'],

@@ -6,13 +6,19 @@ const NEEDS_BABEL = [
   'geodesy',
 ];
 
+const APP_CODE = '^(?!.*/(node_modules|tests/phone)/).+\\.jsx?$';
+
 module.exports = {
   testTimeout: 60000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/phone/*.test.jsx'],
+    testMatch: ['<rootDir>/tests/phone/**/*.test.js?(x)'],
     modulePathIgnorePatterns: ['<rootDir>/bench', '<rootDir>/.expo'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/support/native_modules.js'],
+    // As in a build, the app's own code goes through the React Compiler, and libraries do not.
+    transform: {
+      [APP_CODE]: ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

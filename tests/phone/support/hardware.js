@@ -17,6 +17,7 @@ export function resetHardware() {
     position: null,
     lastPosition: null,
     watches: new Set(),
+    headingWatches: new Set(),
     camera: null,
     datePicker: null,
   });

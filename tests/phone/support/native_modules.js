@@ -67,6 +67,7 @@ jest.mock('expo-location', () => ({
     if (mockHardware.position) Promise.resolve(mockHardware.position).then(listener);
     return mockSubscription(mockHardware.watches, listener);
   },
+  watchHeadingAsync: async (listener) => mockSubscription(mockHardware.headingWatches, listener),
 }));
 
 function mockViewWith(methods, testID) {
