@@ -1,26 +1,49 @@
+import { knownDate, precisionOf } from './climb_date.js';
+
 const descending = (a, b) => (a < b ? 1 : a > b ? -1 : 0);
+const isUndated = (climb) => precisionOf(climb) === 'unknown';
 
-/** The climbs that are not deleted, newest first. */
-export function diaryOrder(rows) {
-  return rows
-    .filter((row) => !row.deleted)
-    .sort(
-      (a, b) =>
-        descending(a.climbed_on, b.climbed_on) || descending(a.created_at, b.created_at) || descending(a.id, b.id),
-    );
-}
+/** Newest first, and climbs of an unknown date last. */
+export const byDiaryOrder = (a, b) =>
+  isUndated(a) - isUndated(b) ||
+  descending(a.climbed_on, b.climbed_on) ||
+  descending(a.created_at, b.created_at) ||
+  descending(a.id, b.id);
 
-/** Splits climbs that are in diary order into `{ year, data }` sections. */
+/** The climbs that are not deleted, in diary order. */
+export const diaryOrder = (rows) => rows.filter((row) => !row.deleted).sort(byDiaryOrder);
+
+/** Splits climbs that are in diary order into `{ year, data }` sections. The year of unknown dates is empty. */
 export function groupByYear(climbs) {
   const sections = [];
   for (const climb of climbs) {
-    const year = climb.climbed_on.slice(0, 4);
+    const year = isUndated(climb) ? '' : climb.climbed_on.slice(0, 4);
     if (sections[sections.length - 1]?.year !== year) sections.push({ year, data: [] });
     sections[sections.length - 1].data.push(climb);
   }
   return sections;
 }
 
-export function isRepeat(climbs, { id, peak_id, climbed_on }) {
-  return climbs.some((climb) => climb.climbed_on === climbed_on && climb.peak_id === peak_id && climb.id !== id);
+/** Whether another of `climbs` says the same peak and date. "2010" is not 1 January 2010, nor any other day of it. */
+export function isRepeat(climbs, climb) {
+  const date = knownDate(climb);
+  return climbs.some((other) => other.peak_id === climb.peak_id && other.id !== climb.id && knownDate(other) === date);
+}
+
+/**
+ * The first of `climbs`, which are in diary order, and the most that can be claimed of it: that it is the `latest`, the
+ * `latest_dated` (another peak has no date), or `among_latest` (another peak's month or year may hide a later day).
+ * Null when no climb has a date.
+ */
+export function latestSummit(climbs) {
+  const [climb] = climbs;
+  if (!climb || isUndated(climb)) return null;
+  const others = climbs.filter((other) => other.peak_id !== climb.peak_id);
+  const date = knownDate(climb);
+  const mayBeLater = (other) =>
+    !isUndated(other) &&
+    [climb, other].some((either) => precisionOf(either) !== 'day') &&
+    (date.startsWith(knownDate(other)) || knownDate(other).startsWith(date));
+  if (others.some(mayBeLater)) return { climb, claim: 'among_latest' };
+  return { climb, claim: others.some(isUndated) ? 'latest_dated' : 'latest' };
 }

@@ -1,23 +1,34 @@
 import { StyleSheet, View } from 'react-native';
+import { precisionOf } from '../../rules/climb_date.js';
 import { dayParts } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
 
-export function CalendarChip({ day, withYear }) {
-  const { shortMonth } = useWording();
-  const { year, month, date } = dayParts(day);
+function facesOf(climb, { t, shortMonth }) {
+  const { year, month, date } = dayParts(climb.climbed_on);
+  const precision = precisionOf(climb);
+  if (precision === 'day') return { head: shortMonth(month), body: date, year };
+  if (precision === 'month') return { head: shortMonth(month), body: year };
+  return precision === 'year' ? { head: t('diary.chip_year'), body: year } : { head: t('diary.chip_date'), body: '?' };
+}
+
+/** As much of a climb's date as is known. `underYear`: a heading above gives the year. */
+export function CalendarChip({ climb, underYear }) {
+  const wording = useWording();
+  const { head, body, year } = facesOf(climb, wording);
+  const foot = !underYear && year;
   return (
-    <View style={styles.chip}>
+    <View role="img" aria-label={wording.climbDate(climb)} style={styles.chip}>
       <AppText kind="tinyStrong" colour="white" centred style={styles.head}>
-        {shortMonth(month)}
+        {head}
       </AppText>
-      <AppText kind="name" centred style={!withYear && styles.alone}>
-        {date}
+      <AppText kind="name" centred style={!foot && styles.alone}>
+        {body}
       </AppText>
-      {withYear && (
+      {foot && (
         <AppText kind="tiny" colour="muted" centred>
-          {year}
+          {foot}
         </AppText>
       )}
     </View>
@@ -25,7 +36,7 @@ export function CalendarChip({ day, withYear }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { ...surfaces.row, borderRadius: 6, minWidth: 48 },
+  chip: { ...surfaces.row, borderRadius: 6, minWidth: 50 },
   head: { backgroundColor: colours.navy, paddingHorizontal: 4, paddingVertical: 1 },
-  alone: { paddingVertical: 2 },
+  alone: { padding: 2 },
 });

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { findPeak, mountainOf } from '../../rules/catalogue.js';
 import { openSheet } from '../../state/overlays';
 import { useWording } from '../../state/use_wording';
+import { AppText } from '../controls/app_text';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
-import { AppText } from '../controls/app_text';
-import { CARD_NAME_SCALE, surfaces } from '../theme';
+import { CARD_NAME_SCALE, colours, surfaces } from '../theme';
 import { CalendarChip } from './calendar_chip';
 
 const SYNC_MARKS = {
@@ -18,42 +18,82 @@ const SYNC_MARKS = {
   conflict: { shape: faTriangleExclamation, colour: 'darkRed' },
 };
 
-/** `underYear`: a heading above gives the year. `underPeak`: the page already names the peak. */
-export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, testID }) {
-  const { t, localText, day, language } = useWording();
+function SyncMark({ state }) {
+  const { t } = useWording();
+  const { shape, colour } = SYNC_MARKS[state];
+  return (
+    <View style={styles.mark}>
+      <Icon shape={shape} size={14} colour={colour} />
+      <AppText kind="tiny" colour={colour}>
+        {t(`sync.${state}`)}
+      </AppText>
+    </View>
+  );
+}
+
+function Notes({ notes, inFull, excerpt }) {
+  if (inFull) return <AppText kind="paragraph">{notes}</AppText>;
+  if (!excerpt) {
+    return (
+      <AppText kind="small" colour="muted" numberOfLines={1}>
+        {notes.slice(0, 200).split(/\r|\n/, 1)[0]}
+      </AppText>
+    );
+  }
+  return (
+    <AppText kind="small" colour="muted" numberOfLines={2}>
+      {excerpt.before}
+      <AppText testID="matched-words" kind="smallStrong" style={styles.matched}>
+        {excerpt.matched}
+      </AppText>
+      {excerpt.after}
+    </AppText>
+  );
+}
+
+function Refusal({ code }) {
+  const { t } = useWording();
+  // A newer server may refuse for a reason that this version has no words for.
+  const reason = t(`problems.${code}`, { defaultValue: t('problems.other') });
+  return (
+    <AppText kind="small" colour="darkRed">
+      {t('sync.refused', { reason })}
+    </AppText>
+  );
+}
+
+/**
+ * `underYear`: a heading above gives the year. `underPeak`: the page names the peak, so the date is the title.
+ * The notes show their first line, or all of it with `fullNotes`, or the `excerpt` that a search found.
+ */
+export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, fullNotes, excerpt, style, testID }) {
+  const { t, localText, climbDate, language } = useWording();
   const peak = findPeak(climb.peak_id);
   const mountain = !underPeak && mountainOf(peak, language);
-  const firstLine = climb.notes.split(/\r|\n/, 1)[0].slice(0, 200);
-  const mark = SYNC_MARKS[climb.sync_state] ?? SYNC_MARKS.pending;
-  const state = t(`sync.${climb.sync_state}`);
-  const reason =
-    climb.sync_state === 'conflict' &&
-    t('sync.refused', { reason: t(`problems.${climb.refusal}`, { defaultValue: t('problems.other') }) });
+  const hasRivalNotes = climb.rival_notes?.length > 0;
 
   return (
-    <Tappable testID={testID} onPress={() => openSheet('climb', { climbId: climb.id })} style={styles.card}>
-      <CalendarChip day={climb.climbed_on} withYear={!underYear && !underPeak} />
+    <Tappable
+      testID={testID}
+      onPress={() => openSheet('climb', { climbId: climb.id })}
+      style={[styles.card, underPeak && styles.roomy, hasRivalNotes && styles.cautioned, style]}
+    >
+      {!underPeak && <CalendarChip climb={climb} underYear={underYear} />}
       <View style={styles.entry}>
-        <AppText kind="name" maxScale={CARD_NAME_SCALE}>
-          {underPeak ? day(climb.climbed_on) : localText(peak, 'name')}
-          {mountain && <AppText kind="small" colour="muted">{` ${mountain}`}</AppText>}
-        </AppText>
-        <View style={styles.line}>
-          <AppText kind="small" colour="muted" numberOfLines={1} style={styles.notes}>
-            {firstLine}
+        <View style={styles.heading}>
+          <AppText kind="name" maxScale={CARD_NAME_SCALE} style={styles.title}>
+            {underPeak ? climbDate(climb) : localText(peak, 'name')}
+            {mountain && <AppText kind="small" colour="muted">{` ${mountain}`}</AppText>}
           </AppText>
-          <View style={styles.state}>
-            <Icon {...mark} size={14} />
-            <AppText kind="tiny" colour={mark.colour}>
-              {state}
-            </AppText>
-          </View>
+          <SyncMark state={climb.sync_state in SYNC_MARKS ? climb.sync_state : 'pending'} />
         </View>
-        {reason && (
-          <AppText kind="small" colour="darkRed">
-            {reason}
+        {climb.notes !== '' && <Notes notes={climb.notes} inFull={fullNotes} excerpt={excerpt} />}
+        {hasRivalNotes && (
+          <AppText testID="rival-notes-mark" kind="smallStrong" colour="amberInk" style={styles.rival}>
+            {t('sync.rival_notes')}
           </AppText>
         )}
+        {climb.sync_state === 'conflict' && <Refusal code={climb.refusal} />}
       </View>
     </Tappable>
   );
@@ -61,9 +101,19 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
 
 const styles = StyleSheet.create({
   card: { ...surfaces.row, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 9 },
-  entry: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  // With large text the state moves to a line of its own, rather than leave the notes two letters.
-  notes: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
-  state: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  roomy: { paddingHorizontal: 12 },
+  cautioned: { borderColor: colours.amber },
+  entry: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  // With large text the mark moves to a line of its own, rather than break the name.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  matched: { backgroundColor: colours.paleAmber },
+  rival: {
+    marginTop: 2,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderRadius: 6,
+    backgroundColor: colours.paleAmber,
+  },
 });
