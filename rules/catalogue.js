@@ -11,6 +11,9 @@ const peaksById = new Map(peaks.map((peak) => [peak.id, peak]));
 export const findPeak = (id) => peaksById.get(id);
 export const rangeOf = (peak) => ranges.find((range) => range.id === peak.range_id);
 
+/** What limits access to a summit: 'closed', 'border' or null. Its `access` text gives the rule. */
+export const restrictionOf = (peak) => (peak.summit_closed ? 'closed' : peak.border && 'border');
+
 export const hasNamesake = ({ name_en }) => peaks.filter((peak) => peak.name_en === name_en).length > 1;
 
 /** The mountain's name, or null where it would only repeat the peak's. */
