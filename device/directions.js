@@ -1,4 +1,4 @@
 import * as Linking from 'expo-linking';
 
-export const openDirections = ({ lat, lon }, name) =>
-  Linking.openURL(`https://maps.apple.com/?ll=${lat},${lon}&q=${encodeURIComponent(name)}`);
+/** In Apple's map links, `daddr` alone asks for a route from here; `ll` would only drop a pin. */
+export const openDirections = ({ lat, lon }) => Linking.openURL(`https://maps.apple.com/?daddr=${lat},${lon}`);

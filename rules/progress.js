@@ -1,4 +1,4 @@
-import { DIFFICULTIES, PEAKS, RANGES } from './catalogue.js';
+import { DIFFICULTIES, PEAKS, RANGES, restrictionOf } from './catalogue.js';
 import { byDistance } from './distance.js';
 
 // `climbed` is everywhere the Set of ids of the peaks that have a climb in the diary.
@@ -29,12 +29,23 @@ export function summarise(climbed) {
   };
 }
 
-const gentlestFirst = (a, b) =>
-  DIFFICULTIES.indexOf(a.difficulty) - DIFFICULTIES.indexOf(b.difficulty) || a.elevation_m - b.elevation_m;
+const levelOf = (peak) => DIFFICULTIES.indexOf(peak.difficulty);
+const isRestricted = (peak) => Boolean(restrictionOf(peak));
 
-/** The nearest unclimbed peak or, with no position, the gentlest. Closed summits come last. */
-export function suggestPeak(climbed, position) {
+const gentlestFirst = (a, b) =>
+  levelOf(a) - levelOf(b) || isRestricted(a) - isRestricted(b) || a.elevation_m - b.elevation_m;
+
+/**
+ * `peak` is the nearest unclimbed peak or, with no position, the gentlest; closed summits come last. Where that would
+ * send a hiker with no climbs up a hard one, `easier` is the nearest easy peak with no access rule.
+ */
+export function suggestPeaks(climbed, position) {
   const left = PEAKS.filter((peak) => !climbed.has(peak.id));
   const ranked = position ? byDistance(left, position) : left.sort(gentlestFirst);
-  return ranked.find((peak) => !peak.summit_closed) ?? ranked[0];
+  const peak = ranked.find(({ summit_closed }) => !summit_closed) ?? ranked[0];
+  const isSteepBeginning = climbed.size === 0 && levelOf(peak) >= DIFFICULTIES.indexOf('hard');
+  const easier = isSteepBeginning
+    ? ranked.find((other) => other.difficulty === 'easy' && !isRestricted(other))
+    : undefined;
+  return { peak, easier };
 }

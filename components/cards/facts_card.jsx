@@ -1,27 +1,56 @@
 import { StyleSheet, View } from 'react-native';
+import { mountainOf, rangeOf } from '../../rules/catalogue.js';
+import { useFix, useFixIsLive } from '../../state/position_hooks';
+import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
+import { DifficultyBadge } from './difficulty_badge';
 
-/** A table of `[label, value]` rows; a row with no value is left out. */
-export function FactsCard({ facts }) {
+function Fact({ label, value, isFirst, children }) {
   return (
-    <View style={styles.card}>
-      {facts
-        .filter(([, value]) => value)
-        .map(([label, value], index) => (
-          <View key={label} accessible style={[styles.row, index > 0 && styles.ruled]}>
-            <AppText colour="muted">{label}</AppText>
-            <View style={styles.value}>
-              {typeof value === 'string' ? (
-                <AppText kind="strong" selectable style={styles.text}>
-                  {value}
-                </AppText>
-              ) : (
-                value
-              )}
-            </View>
-          </View>
-        ))}
+    <View accessible style={[styles.row, !isFirst && styles.ruled]}>
+      <AppText colour="muted" style={styles.label}>
+        {label}
+      </AppText>
+      {children ?? (
+        <AppText kind="strong" selectable style={styles.value}>
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function DistanceFact({ peak }) {
+  const { t, distanceAndPoint } = useWording();
+  const fix = useFix();
+  const isLive = useFixIsLive();
+  if (!fix) return null;
+  return (
+    <Fact
+      label={t(isLive ? 'peak.from_you' : 'peak.from_last_fix')}
+      value={t('peak.way', distanceAndPoint(fix, peak))}
+    />
+  );
+}
+
+/** A peak's table of facts. */
+export function FactsCard({ peak }) {
+  const { t, localText, metres, language } = useWording();
+  const range = localText(rangeOf(peak), 'name');
+  const mountain = mountainOf(peak, language);
+  return (
+    <View testID="peak-facts" style={styles.card}>
+      <Fact isFirst label={t('peak.elevation')} value={metres(peak.elevation_m)} />
+      {mountain && mountain !== range && <Fact label={t('peak.mountain')} value={mountain} />}
+      <Fact label={t('filters.range')} value={range} />
+      <Fact label={t('filters.region')} value={localText(peak, 'region')} />
+      <Fact label={t('filters.difficulty')}>
+        <DifficultyBadge difficulty={peak.difficulty} />
+      </Fact>
+      <DistanceFact peak={peak} />
+      {/* With decimal points in both languages, as maps apps expect them when pasted. */}
+      <Fact label={t('peak.coordinates')} value={`${peak.lat.toFixed(5)}, ${peak.lon.toFixed(5)}`} />
     </View>
   );
 }
@@ -32,11 +61,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: 12,
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
   ruled: { borderTopWidth: 1, borderColor: colours.rule },
-  value: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
-  text: { textAlign: 'right', maxWidth: '100%' },
+  label: { flexGrow: 1, maxWidth: '100%' },
+  value: { textAlign: 'right', maxWidth: '100%' },
 });

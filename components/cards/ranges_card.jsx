@@ -1,14 +1,22 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { showOnly } from '../../state/peak_filters';
 import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
 import { AppText } from '../controls/app_text';
 import { colours, surfaces } from '../theme';
 
-export function RangesCard({ ranges, onOpen }) {
+/** A bar leads to what is left of its range or, once that is finished, to all of its peaks. */
+export function RangesCard({ ranges }) {
   const { t, localText } = useWording();
+  const navigation = useNavigation();
+  function open(range, isFinished) {
+    showOnly({ range: range.id, status: isFinished ? null : 'unclimbed' });
+    navigation.navigate('Peaks');
+  }
   return (
     <View style={styles.card}>
       {ranges.map(({ range, done, total }) => (
@@ -16,7 +24,7 @@ export function RangesCard({ ranges, onOpen }) {
           key={range.id}
           testID={`range-${range.id}`}
           aria-label={`${localText(range, 'name')}, ${t('common.of', { done, total })}`}
-          onPress={() => onOpen(range, done === total)}
+          onPress={() => open(range, done === total)}
           style={styles.range}
         >
           <View style={styles.line}>

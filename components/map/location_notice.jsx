@@ -1,7 +1,7 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { locationSettings } from '../../device/location_settings';
 import { isApproximate } from '../../rules/distance.js';
-import { usePosition } from '../../state/position_hooks';
+import { useFix, usePosition } from '../../state/position_hooks';
 import { position } from '../../state/services';
 import { useToday } from '../../state/use_today';
 import { useWording } from '../../state/use_wording';
@@ -10,7 +10,8 @@ import { NoticeCard } from '../cards/notice_card';
 /** Plain words, and a way out, for every state of the position but a good fix. */
 export function LocationNotice() {
   const { t, km, moment } = useWording();
-  const { status, fix } = usePosition((state) => state);
+  const status = usePosition((state) => state.status);
+  const fix = useFix();
   const today = useToday();
   const ask = (label) => ({ label: t(label), onPress: position.ask, testID: 'location-ask' });
   const settings = (open) =>

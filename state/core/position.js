@@ -11,6 +11,8 @@ const UNKNOWN_POSITION = {
   /** not_asked, denied, services_off, searching, timed_out or live. Unless it is live, `fix` is an old one. */
   status: 'not_asked',
   /** `{ lat, lon, accuracy, at }`, or null. It lives in memory only. */
+  latestFix: null,
+  /** The same, but it waits for a step of 20 m, so that lists are not redrawn for every fix. */
   fix: null,
 };
 
@@ -30,7 +32,7 @@ export function createPosition({ locator, clock, permission }) {
 
   function block(status) {
     stopWatching();
-    store.setState({ status, fix: null });
+    store.setState({ status, fix: null, latestFix: null });
   }
 
   function deny() {
@@ -39,28 +41,30 @@ export function createPosition({ locator, clock, permission }) {
   }
 
   function startWatching() {
-    let latest = store.getState().fix;
     let cancelTimeout = () => {};
     const whileCurrent = (handle) => (value) => watch === thisWatch && handle(value);
+    // Satellite time can be ahead of the phone's clock, and a fix from the future would not grow old.
+    const receiving = (handle) => whileCurrent((fix) => fix && handle({ ...fix, at: Math.min(fix.at, clock.now()) }));
     const timeOutAfter = (delay) => {
       cancelTimeout();
-      cancelTimeout = clock.after(delay, () => store.setState({ status: 'timed_out', fix: latest }));
+      cancelTimeout = clock.after(delay, () =>
+        store.setState(({ latestFix }) => ({ status: 'timed_out', fix: latestFix })),
+      );
     };
 
-    const onOldFix = whileCurrent((fix) => {
-      if (!fix || fix.at <= latest?.at) return;
-      latest = fix;
-      if (store.getState().status !== 'live') store.setState({ fix });
+    const onOldFix = receiving((fix) => {
+      const { status, latestFix } = store.getState();
+      if (status === 'live' || fix.at <= latestFix?.at) return;
+      store.setState({ fix, latestFix: fix });
     });
-    const onFix = whileCurrent((fix) => {
+    const onFix = receiving((fix) => {
       // A phone may open a watch with a position that it cached long ago.
       if (clock.now() - fix.at > FRESH_MS) return onOldFix(fix);
-      latest = fix;
       timeOutAfter(FRESH_MS);
       const { status, fix: shown } = store.getState();
       const isSame =
         status === 'live' && distanceKm(shown, fix) < STEP_KM && isApproximate(shown) === isApproximate(fix);
-      if (!isSame) store.setState({ status: 'live', fix });
+      store.setState({ status: 'live', fix: isSame ? shown : fix, latestFix: fix });
     });
 
     const unwatch = locator.watch({ onFix, onDenied: whileCurrent(deny) });

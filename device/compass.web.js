@@ -1,0 +1,2 @@
+/** expo-location has no heading in a browser. */
+export const watchHeading = () => () => {};
