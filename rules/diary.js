@@ -13,11 +13,14 @@ export const byDiaryOrder = (a, b) =>
 /** The climbs that are not deleted, in diary order. */
 export const diaryOrder = (rows) => rows.filter((row) => !row.deleted).sort(byDiaryOrder);
 
+/** The year that a climb is listed under, which is empty when its date is unknown. */
+export const yearOf = (climb) => knownDate(climb).slice(0, 4);
+
 /** Splits climbs that are in diary order into `{ year, data }` sections. The year of unknown dates is empty. */
 export function groupByYear(climbs) {
   const sections = [];
   for (const climb of climbs) {
-    const year = isUndated(climb) ? '' : climb.climbed_on.slice(0, 4);
+    const year = yearOf(climb);
     if (sections[sections.length - 1]?.year !== year) sections.push({ year, data: [] });
     sections[sections.length - 1].data.push(climb);
   }

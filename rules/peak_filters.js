@@ -16,7 +16,12 @@ export function hasStatus(peak, status, climbed) {
   return !status || climbed.has(peak.id) === (status === 'climbed');
 }
 
-/** Sorted by elevation, a search keeps its best match on top instead. */
+/** The order in force. The default, `match`, is by elevation while nothing is searched for. */
+export function orderOf({ query, sort }, mayLocate) {
+  const chosen = sort === 'distance' && !mayLocate ? 'match' : sort;
+  return chosen === 'match' && query.trim() === '' ? 'elevation' : chosen;
+}
+
 export function listPeaks({ query, range, region, difficulty, status, sort }, { climbed, language, position }) {
   const peaks = searchPeaks(query).filter(
     (peak) =>
@@ -26,5 +31,17 @@ export function listPeaks({ query, range, region, difficulty, status, sort }, { 
       hasStatus(peak, status, climbed),
   );
   if (sort === 'distance' && position) return byDistance(peaks, position);
+  if (sort === 'elevation') return peaks.sort((a, b) => b.elevation_m - a.elevation_m);
   return sort === 'name' ? alphabetically(peaks, 'name', language) : peaks;
+}
+
+/** What the hiker has finished, when that is why no peak is listed: `all`, the `range`, or just this `selection`. */
+export function whatIsFinished(filters, climbed) {
+  const isFinished = (chosen) => {
+    const peaks = listPeaks({ query: '', ...chosen, status: null, sort: 'match' }, { climbed });
+    return peaks.length > 0 && peaks.every((peak) => climbed.has(peak.id));
+  };
+  if (filters.status !== 'unclimbed' || !isFinished(filters)) return null;
+  if (filters.range && isFinished({ range: filters.range })) return 'range';
+  return isFinished({}) ? 'all' : 'selection';
 }

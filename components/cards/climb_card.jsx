@@ -41,12 +41,16 @@ function Notes({ notes, inFull, excerpt }) {
     );
   }
   return (
-    <AppText kind="small" colour="muted" numberOfLines={2}>
-      {excerpt.before}
-      <AppText testID="matched-words" kind="smallStrong" style={styles.matched}>
-        {excerpt.matched}
-      </AppText>
-      {excerpt.after}
+    <AppText kind="small" colour="muted">
+      {excerpt.map((piece, index) =>
+        index % 2 === 0 ? (
+          piece
+        ) : (
+          <AppText key={index} testID="matched-word" kind="smallStrong" style={styles.matched}>
+            {piece}
+          </AppText>
+        ),
+      )}
     </AppText>
   );
 }
@@ -64,7 +68,7 @@ function Refusal({ code }) {
 
 /**
  * `underYear`: a heading above gives the year. `underPeak`: the page names the peak, so the date is the title.
- * The notes show their first line, or all of it with `fullNotes`, or the `excerpt` that a search found.
+ * The notes show their first line, or all of it with `fullNotes`, or the `excerpt` that a search found (see `excerptsFor`).
  */
 export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, fullNotes, excerpt, style, testID }) {
   const { t, localText, climbDate, language } = useWording();

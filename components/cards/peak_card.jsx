@@ -10,14 +10,14 @@ import { StatusMark } from '../pictures/status_mark';
 import { CARD_NAME_SCALE, colours, surfaces } from '../theme';
 import { DifficultyBadge } from './difficulty_badge';
 
-export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID }) {
+export const PeakCard = memo(function PeakCard({ peak, climbed, distance, style, testID }) {
   const { localText, metres, whereabouts } = useWording();
   const navigation = useNavigation();
   const flexBasis = useTextWidth(110);
   const [name, place, height] = [localText(peak, 'name'), whereabouts(peak), metres(peak.elevation_m)];
 
   return (
-    <Tappable testID={testID} onPress={() => navigation.navigate('Peak', { id: peak.id })} style={styles.card}>
+    <Tappable testID={testID} onPress={() => navigation.navigate('Peak', { id: peak.id })} style={[styles.card, style]}>
       <View style={styles.picture}>
         <MountainPicture peak={peak} climbed={climbed} />
         <AppText kind="tinyStrong" colour="navy" style={styles.number}>
@@ -37,11 +37,7 @@ export const PeakCard = memo(function PeakCard({ peak, climbed, distance, testID
           {distance && <AppText kind="small">{distance}</AppText>}
         </View>
       </View>
-      {climbed && (
-        <View testID="climbed-tick" style={styles.tick}>
-          <StatusMark climbed />
-        </View>
-      )}
+      {climbed && <StatusMark climbed testID="climbed-tick" style={styles.tick} />}
     </Tappable>
   );
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { findPeak } from '../../rules/catalogue.js';
+import { latestSummit } from '../../rules/diary.js';
 import { summarise } from '../../rules/progress.js';
-import { useClimbed, useDiary } from '../../state/diary_hooks';
+import { useDiary } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { Skyline } from '../pictures/skyline';
 import { colours, fonts } from '../theme';
@@ -25,12 +26,38 @@ const THEMES = {
   },
 };
 
-/** The picture that is shared. It scales as a whole with `width`, and not with the phone's text size. */
-export function StatsCard({ ref, width, theme }) {
-  const { t, day, metres, fullName } = useWording();
-  const climbed = useClimbed();
-  const latest = useDiary((diary) => diary.climbs[0]);
-  const { done, total, percent, highest, ranges, rangesDone } = summarise(climbed);
+const NO_PEAKS = new Set();
+
+/** Each fact is `{ label, detail, value }`. */
+function factsOf({ highest, ranges, rangesDone }, climbs, { t, climbDate, metres, fullName }) {
+  const latest = latestSummit(climbs);
+  const noLatest = t(climbs.length > 0 ? 'date.unknown' : 'share.none');
+  return [
+    {
+      label: t('share.highest'),
+      detail: highest && metres(highest.elevation_m),
+      value: highest ? fullName(highest) : t('share.none'),
+    },
+    {
+      label: t(`share.${latest?.claim ?? 'latest'}`),
+      detail: latest && climbDate(latest.climb),
+      value: latest ? fullName(findPeak(latest.climb.peak_id)) : noLatest,
+    },
+    { label: t('share.ranges'), value: t('common.of', { done: rangesDone, total: ranges.length }) },
+  ];
+}
+
+/**
+ * The picture that is shared. It scales as a whole with `width`, and not with the phone's text size.
+ * While the diary is `unknown` it shows no figure.
+ */
+export function StatsCard({ ref, width, theme, unknown }) {
+  const wording = useWording();
+  const { t } = wording;
+  const climbed = useDiary((diary) => (unknown ? NO_PEAKS : diary.climbed));
+  const climbs = useDiary((diary) => diary.climbs);
+  const summary = summarise(climbed);
+  const { done, total, percent } = summary;
   const { ground, ink, quiet, accent, rock } = THEMES[theme];
   const unit = width / 360;
 
@@ -39,17 +66,7 @@ export function StatsCard({ ref, width, theme }) {
       {text}
     </Text>
   );
-  const facts = [
-    [
-      highest ? `${t('share.highest')} · ${metres(highest.elevation_m)}` : t('share.highest'),
-      highest && fullName(highest),
-    ],
-    [
-      latest ? `${t('share.latest')} · ${day(latest.climbed_on)}` : t('share.latest'),
-      latest && fullName(findPeak(latest.peak_id)),
-    ],
-    [t('share.ranges'), t('common.of', { done: rangesDone, total: ranges.length })],
-  ];
+  const facts = factsOf(summary, climbs, wording).map((fact) => (unknown ? { label: fact.label, value: '–' } : fact));
   const height = (width * STATS_IMAGE.height) / STATS_IMAGE.width;
 
   return (
@@ -62,15 +79,15 @@ export function StatsCard({ ref, width, theme }) {
       <View style={styles.centre}>
         {line(t('share.heading'), 20, ink)}
         <View style={[styles.rule, { height: unit, marginVertical: 6 * unit }]} />
-        {line(`${done}/${total}`, 68, accent)}
-        {line(t('units.percent', { value: percent }), 20, quiet, fonts.regular)}
+        {line(`${unknown ? '–' : done}/${total}`, 68, accent)}
+        {line(unknown ? t('diary.not_known') : t('units.percent', { value: percent }), 20, quiet, fonts.regular)}
       </View>
       <Skyline climbed={climbed} width={312 * unit} height={64 * unit} unclimbedFill={rock} />
       <View style={{ gap: 8 * unit }}>
-        {facts.map(([label, value]) => (
+        {facts.map(({ label, detail, value }) => (
           <View key={label}>
-            {line(label, 13, quiet, fonts.regular)}
-            {line(value ?? t('share.none'), 17, ink)}
+            {line(detail ? `${label} · ${detail}` : label, 13, quiet, fonts.regular)}
+            {line(value, 17, ink)}
           </View>
         ))}
       </View>

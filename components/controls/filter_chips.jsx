@@ -1,10 +1,9 @@
 import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { DIFFICULTIES, RANGES } from '../../rules/catalogue.js';
-import { peakPerRegion } from '../../rules/peak_filters.js';
+import { orderOf, peakPerRegion } from '../../rules/peak_filters.js';
 import { openSheet } from '../../state/overlays';
 import { changeFilters, useFilters } from '../../state/peak_filters';
 import { useMayLocate } from '../../state/position_hooks';
@@ -23,21 +22,23 @@ function optionsByFilter({ t, localText, language }) {
 }
 
 /** An idle chip opens its options. An active one shows its value, and a tap clears it. */
-export const FilterChips = memo(function FilterChips() {
+export function FilterChips() {
   const wording = useWording();
   const { t } = wording;
   const filters = useFilters(useShallow(({ query, ...chosen }) => chosen));
   const mayLocate = useMayLocate();
-  const sort = filters.sort === 'distance' && !mayLocate ? 'elevation' : filters.sort;
+  const sort = useFilters((all) => orderOf(all, mayLocate));
+  const isSearching = useFilters(({ query }) => query.trim() !== '');
 
-  const choose = (name, options, value) =>
+  const choose = (name, options) =>
     openSheet('options', {
       title: t(`filters.${name}`),
       options,
-      value,
       onChoose: (chosen) => changeFilters({ [name]: chosen }),
     });
-  const sorts = ['elevation', 'name', 'distance'].map((value) => ({
+  // With nothing searched for, "Elevation" is the default order, which a later search turns into "Best match".
+  const chooseSort = (order) => changeFilters({ sort: order === 'elevation' && !isSearching ? 'match' : order });
+  const sorts = [...(isSearching ? ['match'] : []), 'elevation', 'name', 'distance'].map((value) => ({
     value,
     label: t(`sort.${value}`),
     whyNot: value === 'distance' && !mayLocate && t('sort.needs_location'),
@@ -63,8 +64,10 @@ export const FilterChips = memo(function FilterChips() {
         label={t(`sort.${sort}`)}
         aria-label={`${t('filters.sort')}: ${t(`sort.${sort}`)}`}
         icon={faArrowDownWideShort}
-        onPress={() => choose('sort', sorts, sort)}
+        onPress={() =>
+          openSheet('options', { title: t('filters.sort'), options: sorts, value: sort, onChoose: chooseSort })
+        }
       />
     </ChipRow>
   );
-});
+}

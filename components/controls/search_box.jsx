@@ -7,13 +7,14 @@ import { IconButton } from './button';
 import { TextBox } from './field';
 import { Icon } from './icon';
 
-export function SearchBox({ value, onChangeText, ...rest }) {
+export function SearchBox({ label, value, onChangeText, ...rest }) {
   const { t } = useWording();
+  const purpose = label ?? t('peaks.search');
   return (
     <View style={styles.box}>
       <TextBox
-        aria-label={t('peaks.search')}
-        placeholder={t('peaks.search')}
+        aria-label={purpose}
+        placeholder={purpose}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

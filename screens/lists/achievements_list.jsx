@@ -1,17 +1,22 @@
 import { BadgeCard } from '../../components/cards/badge_card';
+import { DiaryNoticeCard } from '../../components/cards/diary_notice_card';
 import { TileGrid } from '../../components/cards/tile_card';
 import { RuledHeading } from '../../components/layout/headings';
 import { Page } from '../../components/layout/page';
 import { ACHIEVEMENTS } from '../../rules/achievements.js';
 import { useDiary } from '../../state/diary_hooks';
+import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
 import { useWording } from '../../state/use_wording';
 
 export function AchievementsList() {
   const { t } = useWording();
-  const done = useDiary((diary) => diary.unlocks.size);
+  // A newer version may have stored badges that this one has never heard of.
+  const done = useDiary(({ unlocks }) => ACHIEVEMENTS.filter(({ id }) => unlocks.has(id)).length);
+  const count = useDiaryIsPartial() ? t('diary.not_known') : t('badges.count', { done, total: ACHIEVEMENTS.length });
   return (
     <Page>
-      <RuledHeading title={t('badges.count', { done, total: ACHIEVEMENTS.length })} line={t('badges.kept')} />
+      <RuledHeading title={count} line={t('badges.kept')} />
+      <DiaryNoticeCard />
       <TileGrid>
         {ACHIEVEMENTS.map((achievement) => (
           <BadgeCard key={achievement.id} achievement={achievement} />

@@ -1,32 +1,61 @@
-import { useMemo, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ClimbCard } from '../../components/cards/climb_card';
 import { DiaryNoticeCard } from '../../components/cards/diary_notice_card';
 import { EmptyCard } from '../../components/cards/empty_card';
 import { InvitationCard } from '../../components/cards/invitation_card';
+import { AddManyButton } from '../../components/controls/add_many_button';
+import { ButtonRow } from '../../components/controls/button_row';
 import { LogButton } from '../../components/controls/log_button';
+import { SearchBox } from '../../components/controls/search_box';
 import { RuledHeading, SectionHeading } from '../../components/layout/headings';
-import { TabFrame } from '../../components/layout/page';
-import { GUTTER } from '../../components/theme';
-import { groupByYear } from '../../rules/diary.js';
+import { SearchList } from '../../components/layout/search_list';
+import { yearOf } from '../../rules/diary.js';
+import { excerptsFor, searchDiary } from '../../rules/diary_search.js';
 import { useClimbed, useDiary, useDiaryIsUnknown, useSession } from '../../state/diary_hooks';
+import { setDiaryQuery, useDiaryQuery } from '../../state/peak_filters';
 import { account } from '../../state/services';
 import { useWording } from '../../state/use_wording';
 
-const renderYear = ({ section }) => <SectionHeading style={styles.year}>{section.year}</SectionHeading>;
-const renderClimb = ({ item }) => (
-  <View style={styles.row}>
-    <ClimbCard testID="diary-row" climb={item} underYear />
-  </View>
-);
-
-export function DiaryList() {
+function DiaryHeader({ query, shown, total }) {
   const { t } = useWording();
   const session = useSession();
-  const climbs = useDiary((diary) => diary.climbs);
-  const peakCount = useClimbed().size;
   const unknown = useDiaryIsUnknown();
-  const sections = useMemo(() => groupByYear(climbs).map((section) => ({ ...section, key: section.year })), [climbs]);
+  const peakCount = useClimbed().size;
+  const counts = { climbs: t('diary.climbs', { count: total }), peaks: t('diary.peaks', { count: peakCount }) };
+  const line = query.trim() ? t('diary.shown', { shown, total }) : t('diary.counts', counts);
+  const clear = { label: t('peaks.clear_search'), onPress: () => setDiaryQuery('') };
+
+  return (
+    <>
+      <RuledHeading title={t('diary.title')} line={total > 0 && line} />
+      <DiaryNoticeCard />
+      {!session && <InvitationCard />}
+      {session && !unknown && total === 0 && <EmptyCard text={t('diary.empty')} />}
+      {session && (
+        <ButtonRow>
+          <LogButton />
+          <AddManyButton />
+        </ButtonRow>
+      )}
+      {(total > 0 || query !== '') && (
+        <SearchBox testID="diary-search" label={t('diary.search')} value={query} onChangeText={setDiaryQuery} />
+      )}
+      {total > 0 && shown === 0 && <EmptyCard text={t('diary.no_match')} action={clear} />}
+    </>
+  );
+}
+
+function YearHeading({ year }) {
+  const { t } = useWording();
+  return <SectionHeading style={styles.year}>{year || t('date.unknown')}</SectionHeading>;
+}
+
+export function DiaryList() {
+  const climbs = useDiary((diary) => diary.climbs);
+  const query = useDiaryQuery();
+  const found = searchDiary(climbs, query);
+  const excerptOf = excerptsFor(query);
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -35,38 +64,27 @@ export function DiaryList() {
     setRefreshing(false);
   }
 
-  const counts = { climbs: t('diary.climbs', { count: climbs.length }), peaks: t('diary.peaks', { count: peakCount }) };
+  const renderClimb = ({ item, index }) => (
+    <>
+      {(index === 0 || yearOf(item) !== yearOf(found[index - 1])) && <YearHeading year={yearOf(item)} />}
+      <ClimbCard testID="diary-row" climb={item} underYear excerpt={excerptOf(item.notes)} style={styles.row} />
+    </>
+  );
 
   return (
-    <TabFrame>
-      <SectionList
-        testID="diary-list"
-        sections={sections}
-        renderSectionHeader={renderYear}
-        renderItem={renderClimb}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={12}
-        windowSize={5}
-        refreshing={refreshing}
-        onRefresh={refresh}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <RuledHeading title={t('diary.title')} line={climbs.length > 0 && t('diary.counts', counts)} />
-            <DiaryNoticeCard />
-            {!session && <InvitationCard />}
-            {session && !unknown && climbs.length === 0 && <EmptyCard text={t('diary.empty')} />}
-            {session && <LogButton />}
-          </View>
-        }
-      />
-    </TabFrame>
+    <SearchList
+      testID="diary-list"
+      data={found}
+      renderItem={renderClimb}
+      leastRowHeight={78}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      ListHeaderComponent={<DiaryHeader query={query} shown={found.length} total={climbs.length} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: GUTTER },
-  header: { gap: 12 },
-  year: { marginTop: 0, paddingTop: 14 },
-  row: { paddingTop: 10 },
+  year: { marginTop: 14 },
+  row: { marginTop: 10 },
 });

@@ -1,21 +1,56 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyCard } from '../../components/cards/empty_card';
 import { PeakCard } from '../../components/cards/peak_card';
 import { FilterChips } from '../../components/controls/filter_chips';
+import { GuessNote } from '../../components/controls/guess_note';
 import { SearchBox } from '../../components/controls/search_box';
 import { RuledHeading } from '../../components/layout/headings';
-import { TabFrame } from '../../components/layout/page';
+import { SearchList } from '../../components/layout/search_list';
 import { LocationNotice } from '../../components/map/location_notice';
-import { GUTTER } from '../../components/theme';
-import { PEAKS } from '../../rules/catalogue.js';
-import { listPeaks } from '../../rules/peak_filters.js';
+import { PEAKS, RANGES } from '../../rules/catalogue.js';
+import { listPeaks, whatIsFinished } from '../../rules/peak_filters.js';
 import { useClimbed } from '../../state/diary_hooks';
 import { changeFilters, showOnly, useFilters } from '../../state/peak_filters';
 import { usePosition, usePositionWatch } from '../../state/position_hooks';
+import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
 import { useWording } from '../../state/use_wording';
 
+const setQuery = (query) => changeFilters({ query });
+
+function NothingListed({ filters }) {
+  const { t, localText } = useWording();
+  const finished = whatIsFinished(filters, useClimbed());
+  if (!finished) {
+    return (
+      <EmptyCard text={t('peaks.no_match')} action={{ label: t('peaks.show_all'), onPress: () => showOnly({}) }} />
+    );
+  }
+  const range = RANGES.find(({ id }) => id === filters.range);
+  return (
+    <EmptyCard
+      text={t(`peaks.finished_${finished}`, { range: range && localText(range, 'name') })}
+      action={{ label: t('peaks.show_climbed'), onPress: () => changeFilters({ status: null }) }}
+    />
+  );
+}
+
+function PeaksHeader({ filters, shown }) {
+  const { t } = useWording();
+  const done = useClimbed().size;
+  const counts = useDiaryIsPartial() ? t('diary.not_known') : t('peaks.counts', { done, left: PEAKS.length - done });
+  return (
+    <>
+      <RuledHeading title={t('peaks.title')} line={shown < PEAKS.length ? t('peaks.shown', { shown }) : counts} />
+      <SearchBox testID="peak-search" value={filters.query} onChangeText={setQuery} />
+      <FilterChips />
+      {filters.sort === 'distance' && <LocationNotice />}
+      {shown > 0 ? <GuessNote query={filters.query} /> : <NothingListed filters={filters} />}
+    </>
+  );
+}
+
 export function PeaksList() {
-  const { t, distanceAndPoint, language } = useWording();
+  const { distanceAndPoint, language } = useWording();
   const filters = useFilters();
   const climbed = useClimbed();
   const byDistance = filters.sort === 'distance';
@@ -23,46 +58,27 @@ export function PeaksList() {
   usePositionWatch(byDistance);
   const peaks = listPeaks(filters, { climbed, language, position });
 
-  const line =
-    peaks.length < PEAKS.length
-      ? t('peaks.shown', { shown: peaks.length })
-      : t('peaks.counts', { done: climbed.size, left: PEAKS.length - climbed.size });
+  const renderPeak = ({ item }) => (
+    <PeakCard
+      testID={`peak-row-${item.id}`}
+      peak={item}
+      climbed={climbed.has(item.id)}
+      distance={position && distanceAndPoint(position, item).distance}
+      style={styles.row}
+    />
+  );
 
   return (
-    <TabFrame>
-      <FlatList
-        data={peaks}
-        initialNumToRender={6}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <RuledHeading title={t('peaks.title')} line={line} />
-            <SearchBox testID="peak-search" value={filters.query} onChangeText={(query) => changeFilters({ query })} />
-            <FilterChips />
-            {byDistance && <LocationNotice />}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyCard text={t('peaks.no_match')} action={{ label: t('peaks.show_all'), onPress: () => showOnly({}) }} />
-        }
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <PeakCard
-              testID={`peak-row-${item.id}`}
-              peak={item}
-              climbed={climbed.has(item.id)}
-              distance={position && distanceAndPoint(position, item).distance}
-            />
-          </View>
-        )}
-      />
-    </TabFrame>
+    <SearchList
+      testID="peak-list"
+      data={peaks}
+      renderItem={renderPeak}
+      leastRowHeight={94}
+      ListHeaderComponent={<PeaksHeader filters={filters} shown={peaks.length} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: GUTTER },
-  header: { gap: 8, paddingBottom: 8 },
-  row: { paddingBottom: 10 },
+  row: { marginTop: 10 },
 });

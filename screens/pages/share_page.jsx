@@ -9,10 +9,12 @@ import { Page } from '../../components/layout/page';
 import { GUTTER, surfaces } from '../../components/theme';
 import { drawImage, shareImage } from '../../device/sharing';
 import { showToast } from '../../state/overlays';
+import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
 import { useWording } from '../../state/use_wording';
 
 export function SharePage() {
   const { t } = useWording();
+  const isPartial = useDiaryIsPartial();
   const card = useRef(null);
   const [theme, setTheme] = useState('light');
   const [busy, setBusy] = useState(false);
@@ -34,10 +36,16 @@ export function SharePage() {
     <Page>
       <DiaryNoticeCard />
       <View style={styles.frame}>
-        <StatsCard ref={card} width={width} theme={theme} />
+        <StatsCard ref={card} width={width} theme={theme} unknown={isPartial} />
       </View>
       <ChipChoice label={t('share.theme')} options={themes} value={theme} onChoose={setTheme} style={styles.themes} />
-      <Button testID="share" label={t('share.share')} icon={faShareNodes} disabled={busy} onPress={share} />
+      <Button
+        testID="share"
+        label={t('share.share')}
+        icon={faShareNodes}
+        disabled={busy || isPartial}
+        onPress={share}
+      />
     </Page>
   );
 }
