@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from './components/font_files';
 import { afterPaint } from './components/hooks/after_paint';
+import { TapShield } from './components/controls/tap_shield';
 import { CrashGuard } from './components/crash_guard';
 import { CLIP, colours, COLUMN_WIDTH } from './components/theme';
 import { RootStack } from './navigation/root_stack';
@@ -25,22 +26,24 @@ export default function App() {
   }, [ready]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <View role="main" style={styles.column}>
-        {ready && (
-          <WordingProvider>
-            <CrashGuard>
-              <RootStack />
-            </CrashGuard>
-          </WordingProvider>
-        )}
-      </View>
+      <TapShield style={styles.window}>
+        <View role="main" style={styles.column}>
+          {ready && (
+            <WordingProvider>
+              <CrashGuard>
+                <RootStack />
+              </CrashGuard>
+            </WordingProvider>
+          )}
+        </View>
+      </TapShield>
     </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: 'center', backgroundColor: colours.rule },
+  window: { flex: 1, alignItems: 'center', backgroundColor: colours.rule },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: CLIP, backgroundColor: colours.ground },
 });

@@ -41,5 +41,6 @@ export const surfaces = {
   row: { ...outlined, borderRadius: 10, overflow: 'hidden' },
   tile: { ...outlined, borderRadius: 20, padding: GUTTER },
   field: { backgroundColor: colours.white, borderColor: colours.rock, borderWidth: 1, borderRadius: 10, minHeight: 48 },
+  invalid: { borderColor: colours.darkRed },
   floating: { boxShadow: '0 1px 6px rgba(13, 34, 51, 0.25)' },
 };

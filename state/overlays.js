@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** What lies over the screens. A sheet or dialog is `{ kind, props, key }`; a toast is `{ text, key }`. */
+/** What lies over the screens. A sheet or dialog is `{ kind, props, key }`; a toast is `{ text, action, key }`. */
 export const useOverlays = create(() => ({ sheet: null, dialog: null, toast: null }));
 
 let lastKey = 0;
@@ -8,8 +8,9 @@ const show = (layer, content) => useOverlays.setState({ [layer]: { ...content, k
 
 export const openSheet = (kind, props) => show('sheet', { kind, props });
 export const openDialog = (kind, props) => show('dialog', { kind, props });
-export const showToast = (text) => show('toast', { text });
+export const showToast = (text, { action } = {}) => show('toast', { text, action });
 
 export const closeDialog = () => useOverlays.setState({ dialog: null });
 export const closeOverlays = () => useOverlays.setState({ sheet: null, dialog: null });
 export const hideToast = () => useOverlays.setState({ toast: null });
+export const withdrawToastAction = () => void (useOverlays.getState().toast?.action && hideToast());

@@ -2,13 +2,14 @@ import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { FIRST_DAY, localDay, localNoon } from '../../rules/days.js';
+import { FIRST_DAY, isDay, localDay, localNoon } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
+import { Button } from './button';
 import { PickerButton } from './picker_button';
 
-/** iOS's wheels, where a year long past is one flick away. */
-export function DayPicker({ label, value, onChange, testID }) {
-  const { day, language } = useWording();
+/** iOS's wheels, where a year long past is one flick away. They stand at `opensAt` while `value` is no day. */
+export function DayPicker({ label, value, opensAt = value, onChange, ...rest }) {
+  const { t, day, language } = useWording();
   const [open, setOpen] = useState(false);
 
   function toggle() {
@@ -20,11 +21,11 @@ export function DayPicker({ label, value, onChange, testID }) {
     <>
       <PickerButton
         label={label}
-        value={day(value)}
+        value={isDay(value) ? day(value) : t('climb.choose_day')}
         icon={faCalendarDays}
         aria-expanded={open}
         onPress={toggle}
-        testID={testID}
+        {...rest}
       />
       {open && (
         <DateTimePicker
@@ -32,10 +33,14 @@ export function DayPicker({ label, value, onChange, testID }) {
           display="spinner"
           themeVariant="light"
           locale={language}
-          value={localNoon(value)}
+          value={localNoon(opensAt)}
           minimumDate={localNoon(FIRST_DAY)}
           onValueChange={(_, date) => onChange(localDay(date))}
         />
+      )}
+      {/* The wheels report only a turn, so the day that they opened at needs a button. */}
+      {open && !isDay(value) && (
+        <Button testID="accept-day" kind="outline" label={day(opensAt)} onPress={() => onChange(opensAt)} />
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { colours, surfaces, typeScale } from '../theme';
 import { AppText } from './app_text';
 
 /** The input follows the browser's language and order of day and month, so the date is spelt out beside it. */
-export function DayPicker({ label, value, onChange, testID }) {
+export function DayPicker({ label, value, invalid, onChange, testID }) {
   const { day } = useWording();
   return (
     <View style={row}>
@@ -15,9 +15,10 @@ export function DayPicker({ label, value, onChange, testID }) {
         data-testid={testID}
         min={FIRST_DAY}
         max="9999-12-31"
-        value={value}
+        aria-invalid={invalid}
+        value={isDay(value) ? value : ''}
         onChange={(event) => onChange(event.target.value)}
-        style={look}
+        style={invalid ? { ...look, ...surfaces.invalid } : look}
       />
       {isDay(value) && (
         <AppText kind="small" colour="muted">

@@ -14,9 +14,9 @@ export function Problem({ children }) {
 }
 
 /** A label over a control, and under it what is wrong. */
-export function Field({ label, aside, problem, children }) {
+export function Field({ label, aside, problem, style, children }) {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <View style={styles.heading}>
         <AppText kind="smallStrong" colour="muted" style={styles.label}>
           {label}
@@ -29,19 +29,21 @@ export function Field({ label, aside, problem, children }) {
   );
 }
 
-export function TextBox({ style, ...rest }) {
-  return <TextInput placeholderTextColor={colours.muted} style={[styles.input, style]} {...rest} />;
+export function TextBox({ invalid, style, ...rest }) {
+  return (
+    <TextInput
+      placeholderTextColor={colours.muted}
+      aria-invalid={invalid}
+      style={[styles.input, style, invalid && surfaces.invalid]}
+      {...rest}
+    />
+  );
 }
 
-export function TextField({ label, aside, problem, style, ...rest }) {
+export function TextField({ label, aside, problem, ...rest }) {
   return (
     <Field label={label} aside={aside} problem={problem}>
-      <TextBox
-        aria-label={label}
-        aria-invalid={Boolean(problem)}
-        style={[style, problem && styles.invalid]}
-        {...rest}
-      />
+      <TextBox aria-label={label} invalid={Boolean(problem)} {...rest} />
     </Field>
   );
 }
@@ -51,5 +53,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   label: { flex: 1 },
   input: { ...surfaces.field, ...typeScale.body, color: colours.ink, paddingHorizontal: 12, paddingVertical: 10 },
-  invalid: { borderColor: colours.darkRed },
 });

@@ -5,9 +5,9 @@ import { Tappable } from './tappable';
 import { AppText } from './app_text';
 
 /** A field whose value is chosen elsewhere. */
-export function PickerButton({ label, value, icon, ...rest }) {
+export function PickerButton({ label, value, icon, invalid, ...rest }) {
   return (
-    <Tappable aria-label={`${label}: ${value}`} style={styles.button} {...rest}>
+    <Tappable aria-label={`${label}: ${value}`} style={[styles.button, invalid && surfaces.invalid]} {...rest}>
       <AppText style={styles.value}>{value}</AppText>
       <Icon shape={icon} size={18} colour="navy" />
     </Tappable>

@@ -4,13 +4,13 @@ import { captureBack } from '../../device/back_button';
 import { colours } from '../theme';
 
 /** Dims the screens under a sheet or dialog, and shrinks to the room that the keyboard leaves. */
-export function Layer({ label, onClose, onPressOutside = onClose, children }) {
+export function Layer({ label, onClose, children }) {
   const close = useEffectEvent(onClose);
   useEffect(() => captureBack(() => close()), []);
 
   return (
     <KeyboardAvoidingView role="dialog" aria-modal aria-label={label} behavior="padding" style={styles.layer}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onPressOutside()} style={styles.scrim} />
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       {children}
     </KeyboardAvoidingView>
   );

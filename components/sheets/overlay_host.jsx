@@ -7,7 +7,11 @@ import { ConfirmDialog } from './dialog';
 import { OptionsSheet } from './options_sheet';
 import { UnlockSheet } from './unlock_sheet';
 
+/** For a component that draws its own `Sheet` or `Dialog`. */
+const Given = ({ Content, ...props }) => <Content {...props} />;
+
 const KINDS = {
+  content: Given,
   climb: ClimbSheet,
   unlock: UnlockSheet,
   options: OptionsSheet,

@@ -1,19 +1,22 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { createContext, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
+import { FollowingScroll } from '../controls/kept_in_view';
 import { CLIP, GUTTER } from '../theme';
 import { Drawer } from './drawer';
 import { Layer } from './layer';
+import { ToastSlot } from './toast';
 
 const WHOLE_BOX = ['100%'];
 const TOP_GAP = 8;
 const CRAMPED_HEIGHT = 460;
 
 const CrampedContext = createContext(false);
+const FooterContext = createContext(null);
 
 /** True in a sheet that has little height, as on a small phone with the keyboard up. */
 export const useIsCramped = () => useContext(CrampedContext);
@@ -26,20 +29,24 @@ export function Sheet({ title, tall, onClose, children }) {
   const [room, setRoom] = useState(window.height - insets.top - TOP_GAP);
   const [headerHeight, setHeaderHeight] = useState(60);
   const [contentHeight, setContentHeight] = useState(Infinity);
-  // The second half of a double tap must not close a sheet that the first half opened.
-  const hasArrived = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [toastHeight, setToastHeight] = useState(0);
   const height = room - headerHeight;
   const isCramped = room < CRAMPED_HEIGHT;
+  const sheetHeight = Math.min(room, headerHeight + contentHeight);
+  const paddingBottom = isCramped ? 8 : insets.bottom + 12;
+  // A toast goes above the sheet if it fits there, and otherwise just over the buttons: never on the title.
+  const toastPlace = room - sheetHeight >= toastHeight ? { top: 0 } : { bottom: paddingBottom + footerHeight };
 
   return (
-    <Layer label={title} onClose={onClose} onPressOutside={() => hasArrived.current && onClose()}>
+    <Layer label={title} onClose={onClose}>
       <View
         testID="sheet-room"
         style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         {/* The library ignores a new height that comes mid-animation, as the keyboard's can. So we size its box instead. */}
-        <GestureHandlerRootView style={{ height: Math.min(room, headerHeight + contentHeight) }}>
+        <GestureHandlerRootView style={{ height: sheetHeight }}>
           <Drawer
             snapPoints={WHOLE_BOX}
             enableDynamicSizing={false}
@@ -47,21 +54,19 @@ export function Sheet({ title, tall, onClose, children }) {
             after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onClose} />}
             onHeaderHeight={setHeaderHeight}
             enablePanDownToClose
-            onChange={() => (hasArrived.current = true)}
             onClose={onClose}
           >
             <View
               onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-              style={[
-                styles.body,
-                tall ? { height } : { maxHeight: height },
-                { paddingBottom: isCramped ? 8 : insets.bottom + 12 },
-              ]}
+              style={[styles.body, tall ? { height } : { maxHeight: height }, { paddingBottom }]}
             >
-              <CrampedContext value={isCramped}>{children}</CrampedContext>
+              <CrampedContext value={isCramped}>
+                <FooterContext value={setFooterHeight}>{children}</FooterContext>
+              </CrampedContext>
             </View>
           </Drawer>
         </GestureHandlerRootView>
+        <ToastSlot style={toastPlace} onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)} />
       </View>
     </Layer>
   );
@@ -80,7 +85,23 @@ export function SheetScroll({ contentStyle, ...rest }) {
   );
 }
 
+/** The same for a form: it keeps what is being typed in view. */
+export function SheetFields(props) {
+  return <FollowingScroll style={styles.scroll} contentStyle={[styles.content, styles.fields]} {...props} />;
+}
+
 export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
+
+/** The buttons under a sheet's scrolling part. They stay in view, and a toast keeps off them. */
+export function SheetFooter({ children }) {
+  const setHeight = useContext(FooterContext);
+  useEffect(() => () => setHeight(0), [setHeight]);
+  return (
+    <View style={sheetFooter} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   // A plain view, because on Android the gesture root ignores pointerEvents and would take the scrim's taps.
@@ -88,4 +109,5 @@ const styles = StyleSheet.create({
   body: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
+  fields: { gap: 10 },
 });

@@ -1,46 +1,86 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useOverlays } from '../../state/overlays';
+import { useSession } from '../../state/diary_hooks';
+import { hideToast, useOverlays, withdrawToastAction } from '../../state/overlays';
 import { AppText } from '../controls/app_text';
+import { Tappable } from '../controls/tappable';
 import { colours, GUTTER, surfaces } from '../theme';
 
 const SHOWN_MS = 3500;
-// Any larger, and it would hide the search box that follows "Save and log another".
+const SHOWN_WITH_ACTION_MS = 10000;
+// Any larger, and it would hide much of a small screen.
 const LARGEST_SCALE = 1.3;
 
-/** At the top, where no sheet or keyboard can cover it. */
-export function Toast() {
-  const toast = useOverlays((overlays) => overlays.toast);
-  const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+function ToastAction({ label, onPress, testID = 'toast-action' }) {
+  function press() {
+    hideToast();
+    onPress();
+  }
   return (
-    <View role="status" style={[styles.place, { top: top + 8 }]}>
+    <Tappable testID={testID} onPress={press} style={styles.action}>
+      <AppText kind="strong" colour="amber" maxScale={LARGEST_SCALE}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+/** Draws the current toast, if there is one. Only its action takes taps. */
+export function ToastSlot({ style, onLayout }) {
+  const toast = useOverlays((overlays) => overlays.toast);
+  return (
+    <View role="status" onLayout={onLayout} style={[styles.slot, style]}>
       {toast && (
         <View testID="toast" style={styles.toast}>
-          <AppText kind="strong" colour="white" centred maxScale={LARGEST_SCALE}>
-            {toast.text}
-          </AppText>
+          <View style={styles.message}>
+            <AppText kind="strong" colour="white" centred={!toast.action} maxScale={LARGEST_SCALE}>
+              {toast.text}
+            </AppText>
+          </View>
+          {toast.action && <ToastAction {...toast.action} />}
         </View>
       )}
     </View>
   );
 }
 
+/** Times and speaks every toast. It shows them at the top, except over a sheet, which finds them a place itself. */
+export function Toast() {
+  const toast = useOverlays((overlays) => overlays.toast);
+  const isCovered = useOverlays(({ sheet, dialog }) => Boolean(sheet || dialog));
+  // Time spent admiring new badges must not use up the chance to undo.
+  const isHeld = useOverlays((overlays) => Boolean(overlays.toast?.action) && overlays.sheet?.kind === 'unlock');
+  const session = useSession();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+
+  useEffect(() => {
+    if (!toast || isHeld) return;
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, isHeld]);
+
+  // An action belongs to the account that it was offered to.
+  useEffect(() => withdrawToastAction, [session]);
+
+  return isCovered ? null : <ToastSlot style={{ top: top + 8 }} />;
+}
+
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'none' },
+  slot: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     ...surfaces.floating,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     backgroundColor: colours.night,
     borderRadius: 10,
-    paddingHorizontal: 18,
-    paddingVertical: 12,
+    pointerEvents: 'box-none',
   },
+  message: { flexShrink: 1, paddingHorizontal: 18, paddingVertical: 12, pointerEvents: 'none' },
+  action: { justifyContent: 'center', paddingRight: 18 },
 });
