@@ -1,4 +1,5 @@
 import { findPeak } from './catalogue.js';
+import { precisionOf, PRECISIONS, standInDay } from './climb_date.js';
 import { FIRST_DAY, isDay } from './days.js';
 
 export const NOTES_LIMIT = 2000;
@@ -27,31 +28,18 @@ export function notesProblem(notes) {
 }
 
 /** The code of the first thing wrong with a climb, or null. */
-export function climbProblem({ peak_id, climbed_on, notes, deleted }, lastDay) {
+export function climbProblem(climb, lastDay) {
+  const { peak_id, climbed_on, notes, deleted } = climb;
+  const precision = precisionOf(climb);
   if (!findPeak(peak_id)) return 'unknown_peak';
+  if (!PRECISIONS.includes(precision)) return 'invalid_precision';
   // A climb that was refused for its date must still be deletable.
   if (deleted) return isDay(climbed_on) ? null : 'invalid_day';
-  return dayProblem(climbed_on, lastDay) ?? notesProblem(notes);
+  const standInProblem = climbed_on === standInDay(climbed_on, precision) ? null : 'invalid_precision';
+  return dayProblem(climbed_on, lastDay) ?? standInProblem ?? notesProblem(notes);
 }
 
 /** A climb logged further east can be "tomorrow" here; its notes must stay editable. */
 export function lastAllowedDay(today, stored) {
   return stored && stored.sync_state !== 'conflict' && stored.climbed_on > today ? stored.climbed_on : today;
-}
-
-/** The fields that travel between phone and server. */
-export function climbFields({ peak_id, climbed_on, notes, created_at, updated_at, deleted }) {
-  return { peak_id, climbed_on, notes: deleted ? '' : cleanNotes(notes), created_at, updated_at, deleted };
-}
-
-/** Whether something read from disk or the network is whole enough to show and merge. */
-export function hasClimbShape(row) {
-  return (
-    findPeak(row?.peak_id) !== undefined &&
-    /^\d{4}-\d\d-\d\d$/.test(row.climbed_on) &&
-    typeof row.notes === 'string' &&
-    typeof row.created_at === 'string' &&
-    typeof row.deleted === 'boolean' &&
-    Date.parse(row.updated_at) > -Infinity
-  );
 }

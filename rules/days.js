@@ -4,7 +4,8 @@ export const FIRST_DAY = '1900-01-01';
 
 const EARLIEST_ZONE_MS = 14 * 60 * 60 * 1000;
 
-const TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const TIME_OF_DAY = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 const pad = (number, width) => String(number).padStart(width, '0');
 
@@ -39,9 +40,11 @@ export const latestDayOnEarth = (now) => timestamp(now + EARLIEST_ZONE_MS).slice
 
 export const timestamp = (milliseconds) => new Date(milliseconds).toISOString();
 
-// Date.parse rolls 30 February over into March, so the day of the month must come back the same.
-export function isTimestamp(text) {
-  return TIMESTAMP.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10));
+/** Every stored row is checked at launch, so only a month's last days pay for a Date, which would roll them over. */
+export function isDay(text) {
+  if (!DAY.test(text)) return false;
+  const date = Number(text.slice(8));
+  return date <= 28 || new Date(`${text}T00:00:00.000Z`).getUTCDate() === date;
 }
 
-export const isDay = (text) => isTimestamp(`${text}T00:00:00.000Z`);
+export const isTimestamp = (text) => isDay(text.slice(0, 10)) && TIME_OF_DAY.test(text.slice(10));

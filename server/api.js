@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import { isTimestamp } from '../rules/days.js';
+import { SINGLE_BYTES } from '../rules/records/kinds.js';
 import { replyWithError } from './errors.js';
 import { accountRoutes } from './routes/account_routes.js';
 import { signInRoutes } from './routes/sign_in_routes.js';
@@ -17,7 +18,7 @@ export async function buildApi({ db, sendCode, now = Date.now, trustProxy = '', 
     logger: { level: 'warn' },
     // Only failures are logged, so a logger per request would be wasted work.
     childLoggerFactory: (logger) => logger,
-    bodyLimit: 32 * 1024,
+    bodyLimit: SINGLE_BYTES,
     requestTimeout: 30000,
     trustProxy: proxiesToTrust(trustProxy),
     frameworkErrors: replyWithError,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
-import { EMPTY_DIARY } from './core/diary.js';
+import { EMPTY_DIARY } from './core/diary_view.js';
 import { IDLE_SYNC } from './core/sync.js';
 import { openSheet } from './overlays';
 import { account } from './services';
@@ -21,6 +21,6 @@ export const useSyncFailure = () => useStore(useSession()?.sync.store ?? guestSy
 export function useLogClimb() {
   const navigation = useNavigation();
   const session = useSession();
-  return (peakId) =>
-    session ? openSheet('climb', { peakId }) : navigation.navigate('SignIn', { log: peakId ?? 'any' });
+  return (peakId, options) =>
+    session ? openSheet('climb', { peakId, ...options }) : navigation.navigate('SignIn', { log: peakId ?? 'any' });
 }

@@ -25,6 +25,8 @@ export const position = createPosition({ locator, clock, permission: { remembere
 export const useLaunch = create(() => ({ ready: false, online: true }));
 
 function onConnection(online) {
+  // Android also reports every change in a network's capabilities, which must not cut a backoff short.
+  if (online === useLaunch.getState().online) return;
   useLaunch.setState({ online });
   if (online) account.sync();
 }

@@ -2,14 +2,16 @@ import { create } from 'zustand';
 import { preferredLanguages } from '../device/language';
 import { storage } from '../device/storage';
 import { LANGUAGES } from '../rules/sign_in.js';
-import { openRecords } from './core/records.js';
+import { openVersionedStorage } from './core/versioned_storage.js';
 
-const records = openRecords(storage, 'settings/');
+const values = openVersionedStorage(storage, 'settings/');
 
 const defaults = () => ({
   language: preferredLanguages().find((code) => LANGUAGES.includes(code)) ?? 'en',
   guest: false,
   last_map_region: null,
+  map_view: null,
+  pending_sign_in: null,
   location_permission: 'unknown',
 });
 
@@ -17,12 +19,12 @@ export const useSettings = create(defaults);
 
 export async function loadSettings() {
   const entries = Object.entries(defaults());
-  const stored = await records.readMany(entries.map(([name]) => name)).catch(() => []);
+  const stored = await values.readMany(entries.map(([name]) => name)).catch(() => []);
   useSettings.setState(Object.fromEntries(entries.map(([name, value], index) => [name, stored[index] ?? value])));
 }
 
 export function changeSetting(name, value) {
   useSettings.setState({ [name]: value });
   // On a full disk the setting still holds until the app closes, which is not worth an error.
-  records.write(name, value).catch(() => {});
+  values.write(name, value).catch(() => {});
 }

@@ -1,10 +1,10 @@
-import { hasClimbShape } from '../../rules/climb.js';
+import { recordIn } from '../../rules/records/kinds.js';
 
 const TIMEOUT = 15000;
-// A page can hold megabytes of notes, and the limit covers the whole download.
-const PULL_TIMEOUT = 90000;
+// A page or a batch can hold megabytes of notes, and the limit covers the whole transfer.
+const BULK_TIMEOUT = 90000;
 
-const KINDS = { 400: 'refused', 409: 'refused', 413: 'refused', 401: 'unauthorized', 429: 'throttled' };
+const FAILURE_KINDS = { 400: 'refused', 409: 'refused', 413: 'refused', 401: 'unauthorized', 429: 'throttled' };
 
 /**
  * `kind` is `unreachable` (no reply, or one that is not our API's, such as a Wi-Fi login page), `unauthorized`,
@@ -17,9 +17,12 @@ class ApiFailure extends Error {
   }
 }
 
-const isClimb = (row) => typeof row?.id === 'string' && hasClimbShape(row);
-const isUnlock = (row) => typeof row?.achievement_id === 'string' && typeof row.unlocked_at === 'string';
-const isListOf = (check, list) => Array.isArray(list) && list.every(check);
+const WITH_HISTORY = { merge: 'fields' };
+
+// A row is ours if it has an id. What else it holds may be a later version's, and is kept all the same.
+const isRow = (kind, row) => typeof row?.[kind.idField] === 'string';
+const isResult = (kind, result) => isRow(kind, result?.kept) || typeof result?.error?.code === 'string';
+const isListOf = (length, check, list) => Array.isArray(list) && list.length === length && list.every(check);
 const isEmpty = (_, status) => status === 204;
 
 /** `sendRequest` takes and returns what axios's `request` does. */
@@ -33,7 +36,7 @@ export function createApiClient({ baseURL, sendRequest }) {
     const code = reply?.data?.error?.code;
     if (typeof code !== 'string') throw new ApiFailure('unreachable');
     const retryAfterMs = Number(reply.headers['retry-after']) * 1000 || 0;
-    throw new ApiFailure(KINDS[reply.status] ?? 'failed', { code, retryAfterMs });
+    throw new ApiFailure(FAILURE_KINDS[reply.status] ?? 'failed', { code, retryAfterMs });
   }
 
   return {
@@ -49,16 +52,45 @@ export function createApiClient({ baseURL, sendRequest }) {
     withToken: (token) => ({
       logout: () => call('post', '/auth/logout', { token }, isEmpty),
       deleteAccount: () => call('delete', '/account', { token }, isEmpty),
-      putClimb: (id, data) => call('put', `/climbs/${id}`, { token, data }, (body) => isClimb(body) && body.id === id),
-      pullClimbs: (since) =>
-        call(
-          'get',
-          '/climbs',
-          { token, params: { since }, timeout: PULL_TIMEOUT },
-          (body) => isListOf(isClimb, body?.climbs) && typeof body.cursor === 'string',
-        ),
-      putUnlock: (id, data) => call('put', `/achievements/${id}`, { token, data }, isUnlock),
-      pullUnlocks: () => call('get', '/achievements', { token }, (body) => isListOf(isUnlock, body?.achievements)),
+
+      /** With `earlier`, the id of an account that this address once had, it also says whether that was deleted. */
+      profile: (earlier) =>
+        call('get', '/account', { token, params: { earlier } }, (body) => Date.parse(body?.server_time) > 0),
+
+      /** Resolves to `{kept}`. */
+      async put(kind, { id, record }) {
+        const options = { token, params: WITH_HISTORY, data: record };
+        const url = `/${kind.collection}/${encodeURIComponent(id)}`;
+        return { kept: recordIn(kind, await call('put', url, options, (row) => row?.[kind.idField] === id)) };
+      },
+
+      /** Resolves to `{kept}` or `{refusal}` for each item. */
+      async putBatch(kind, items) {
+        const data = { [kind.collection]: items.map(({ id, record }) => ({ ...record, [kind.idField]: id })) };
+        const options = { token, params: WITH_HISTORY, data, timeout: BULK_TIMEOUT };
+        const { results } = await call('post', `/${kind.collection}/batch`, options, (body) =>
+          isListOf(items.length, (result) => isResult(kind, result), body?.results),
+        );
+        return results.map(({ kept, error }) => (kept ? { kept: recordIn(kind, kept) } : { refusal: error.code }));
+      },
+
+      async pull(kind, since) {
+        const options = { token, params: { since, verify: true }, timeout: BULK_TIMEOUT };
+        const isPage = (body) =>
+          typeof body?.cursor === 'string' &&
+          isListOf(body.changed_at?.length, (row) => isRow(kind, row), body[kind.collection]);
+        const {
+          [kind.collection]: rows,
+          changed_at,
+          ...page
+        } = await call('get', `/${kind.collection}`, options, isPage);
+        const itemOf = (row, index) => ({
+          id: row[kind.idField],
+          record: recordIn(kind, row),
+          held_at: changed_at[index],
+        });
+        return { ...page, rows: rows.map(itemOf) };
+      },
     }),
   };
 }

@@ -1,186 +1,157 @@
-import pLimit from 'p-limit';
-import { createStore } from 'zustand/vanilla';
-import { ACHIEVEMENTS, achievementsMet } from '../../rules/achievements.js';
-import { climbFields, climbProblem, lastAllowedDay } from '../../rules/climb.js';
+import * as v from 'valibot';
+import { achievementsMet } from '../../rules/achievements.js';
+import { cleanNotes, climbProblem, lastAllowedDay } from '../../rules/climb.js';
 import { localDay, timestamp } from '../../rules/days.js';
-import { diaryOrder } from '../../rules/diary.js';
-import { changeStamp, mergeClimb, mergeUnlock } from '../../rules/merge.js';
-import { openDiaryDisk } from './diary_disk.js';
+import { climbsSince } from '../../rules/plans.js';
+import { climbKind } from '../../rules/records/climb_kind.js';
+import { recordIn } from '../../rules/records/kinds.js';
+import { planKind } from '../../rules/records/plan_kind.js';
+import { draftKey } from './drafts.js';
+import { changed } from './entries.js';
 
-export const EMPTY_DIARY = {
-  /** The disk could not be read, so what follows is not the whole diary. */
-  unreadable: false,
-  /** Every row by id, deleted ones included. */
-  rows: new Map(),
-  climbs: [],
-  climbed: new Set(),
-  damagedIds: [],
-  unlocks: new Map(),
-  drafts: new Map(),
-  /** The first full pull since signing in has not finished. */
-  restoring: false,
-  cursor: null,
-};
+const newRecord = (fields, stamp, created_at = stamp) => ({ ...fields, created_at, updated_at: stamp, deleted: false });
 
-const ACHIEVEMENT_IDS = ACHIEVEMENTS.map(({ id }) => id);
+function refuse(problem) {
+  if (problem) throw new Error(problem);
+}
 
-/**
- * One account's climbs, unlocks and drafts. Changes run one at a time and reach the disk before the screen.
- * Each starts from what the disk holds, not from memory, because another browser tab may have written since.
- */
-export function createDiary({ storage, userId, now }) {
-  const disk = openDiaryDisk(storage, userId);
-  const store = createStore(() => EMPTY_DIARY);
-  const state = store.getState;
-  const inTurn = pLimit(1);
-  const queued =
-    (change) =>
-    (...inputs) =>
-      inTurn(change, ...inputs);
+/** What a hiker does to one account's records. Each resolves once it is on disk, and then calls `onChange`. */
+export function createDiary({ disk, now, serverClock, onChange }) {
+  const { store, queued } = disk;
+  const { climb: climbs, unlock: unlocks, plan: plans } = disk.collections;
 
-  function showRows(rows, rest) {
-    const climbs = diaryOrder([...rows.values()]);
-    const before = state().climbed;
-    const after = new Set(climbs.map((climb) => climb.peak_id));
-    // The same Set for the same peaks spares the map and the lists a redraw.
-    const climbed = before.size === after.size && [...after].every((id) => before.has(id)) ? before : after;
-    store.setState({ rows, climbs, climbed, ...rest });
+  async function award({ unseen }) {
+    const earned = achievementsMet(store.getState().climbed).filter(({ id }) => !unlocks.entries.has(id));
+    if (earned.length === 0) return;
+    const unlock = { record: { unlocked_at: timestamp(now()) }, sync_state: 'pending', ...(unseen && { unseen }) };
+    await unlocks.change(
+      earned.map(({ id }) => id),
+      (stored) => stored ?? unlock,
+    );
+    disk.show();
   }
 
-  /** `change` gets each id's stored row, and returns the row to keep. */
-  async function changeRows(ids, change) {
-    const stored = await disk.read('climb', ids);
-    const kept = ids.map((id, index) => change(stored.get(id), index)).filter(Boolean);
-    if (kept.length === 0) return;
-    await disk.writeClimbs(kept.filter((row) => row !== stored.get(row.id)));
-    const rows = new Map(state().rows);
-    for (const row of kept) rows.set(row.id, row);
-    showRows(rows, { damagedIds: state().damagedIds.filter((id) => !rows.has(id)) });
-  }
+  // The climbs are safe by now, so this failure must not be reported as a failed save. The next sync awards again.
+  const awardIfPossible = () => award({ unseen: true }).catch(() => {});
 
-  async function changeUnlocks(ids, change) {
-    const stored = await disk.read('unlock', ids);
-    const kept = ids.map((id) => [id, change(stored.get(id), id)]).filter(([, unlock]) => unlock);
-    const differingFrom = (known) =>
-      kept.filter(([id, unlock]) => JSON.stringify(unlock) !== JSON.stringify(known.get(id)));
-    await disk.write('unlock', differingFrom(stored));
-    if (differingFrom(state().unlocks).length > 0) store.setState({ unlocks: new Map([...state().unlocks, ...kept]) });
-  }
+  const action = (write) =>
+    queued(async (...inputs) => {
+      await write(...inputs);
+      disk.show();
+      await awardIfPossible();
+      onChange();
+    });
 
-  async function award() {
-    const earned = achievementsMet(state().climbed)
-      .map(({ id }) => id)
-      .filter((id) => !state().unlocks.has(id));
-    await changeUnlocks(earned, (stored) => stored ?? { unlocked_at: timestamp(now()), synced: false });
-    return earned;
-  }
+  /** `change(previous, stamp, index)` gives each id's new record, or `previous` to write nothing. */
+  const changeRecords = (collection, ids, change) =>
+    collection.change(ids, (entry, index) =>
+      changed(collection.kind, entry, serverClock.read(), (previous, stamp) => change(previous, stamp, index)),
+    );
 
-  // The climb is safe by now, so this failure must not be reported as a failed save. The next sync awards again.
-  const awardIfPossible = () => award().catch(() => []);
-
-  function changed(previous, changes) {
-    const updated_at = changeStamp(now(), previous);
-    const fields = climbFields({ created_at: updated_at, ...previous, ...changes, updated_at });
-    return { ...fields, id: changes.id, sync_state: 'pending' };
-  }
+  const removeRecords = (collection, ids) =>
+    changeRecords(collection, ids, (previous, updated_at) =>
+      !previous || previous.deleted ? previous : collection.kind.tombstone({ ...previous, updated_at }),
+    );
 
   return {
     store,
 
     load: queued(async () => {
-      try {
-        const { rows, cursor, ...rest } = await disk.readAll();
-        // Pulling from the start brings back the server's copy of a damaged row.
-        showRows(rows, {
-          ...rest,
-          unreadable: false,
-          restoring: !cursor,
-          cursor: rest.damagedIds.length ? null : cursor,
-        });
-      } catch {
-        store.setState({ unreadable: true });
-      }
+      await disk.load();
+      // The app may have been killed between a save and its badges.
+      const hasSaved = store.getState().climbs.some(({ sync_state }) => sync_state === 'pending');
+      if (hasSaved) await awardIfPossible();
     }),
 
-    /** Logs or edits a climb, and resolves to the ids of the achievements that it unlocked. */
-    save: queued(async (climb) => {
-      await changeRows([climb.id], (previous) => {
-        const problem = climbProblem(climb, lastAllowedDay(localDay(now()), previous));
-        if (problem) throw new Error(problem);
-        return changed(previous, { ...climb, deleted: false });
+    /** Stores all or none. A climb whose id is already stored is skipped, so a second tap adds nothing. */
+    addClimbs: action((fresh) => {
+      const clock = serverClock.read();
+      const records = fresh.map(({ peak_id, climbed_on, date_precision = 'day', notes }, index) => {
+        const fields = { peak_id, climbed_on, notes, ...(date_precision !== 'day' && { date_precision }) };
+        refuse(climbProblem(fields, localDay(now())));
+        // Climbs of one day keep the order in which they were given.
+        return v.parse(climbKind.schema, newRecord(fields, timestamp(clock.now), timestamp(clock.now + index)));
       });
-      return awardIfPossible();
+      const ids = fresh.map(({ id }) => id);
+      return disk.addAll(climbs, ids, (index) => changed(climbKind, undefined, clock, () => records[index]));
     }),
 
-    remove: queued(async (id) => {
+    /**
+     * Applies the fields that the hiker touched. `base` is the row that they began from, and `dismissed` the ids of the
+     * rival notes that they dealt with. A real change to a climb that was deleted meanwhile brings it back.
+     */
+    editClimb: action(({ id, changes: { notes, ...fields }, base, dismissed }) => {
+      const changes = { ...fields, ...(notes !== undefined && { notes: cleanNotes(notes) }) };
+
+      const lastDay = lastAllowedDay(localDay(now()), store.getState().rows.get(id));
+      return changeRecords(climbs, [id], (previous, stamp) => {
+        const isGone = !previous || previous.deleted;
+        const start = isGone && base ? recordIn(climbKind, base) : previous;
+        refuse(!start && 'unknown_climb');
+        const edited = climbKind.edit(start, { changes, base, dismissed, stamp });
+        if (edited === start) return previous;
+        refuse(climbProblem({ ...edited, deleted: false }, lastDay));
+        return { ...edited, deleted: false };
+      });
+    }),
+
+    removeClimbs: action(async (ids) => {
       // First, so that a badge whose write once failed is not lost with the climb that earned it.
       await awardIfPossible();
-      await changeRows([id], (previous) => changed(previous ?? state().rows.get(id), { id, deleted: true }));
+      await removeRecords(climbs, ids);
+    }),
+
+    /** Puts peaks on the plan. With a `day`, or null for none, also moves them to the end of that day, in this order. */
+    planPeaks: action((peakIds, day) => {
+      const { plans: open, climbs: diary } = store.getState();
+      const added_on = localDay(now());
+      const last = Math.max(0, ...open.map(({ position }) => position));
+      return changeRecords(plans, peakIds, (previous, stamp, index) => {
+        const peakId = peakIds[index];
+        const isOpen = open.some(({ id }) => id === peakId);
+        if (isOpen && day === undefined) return previous;
+        // A first plan with no day says nothing of the day, so that it does not undo another phone's.
+        const place = { position: last + 1 + index, ...((previous || day) && { planned_on: day ?? null }) };
+        const earlier_climbs = climbsSince(diary, peakId, added_on).map(({ id }) => id);
+        const changes = isOpen ? place : { ...place, added_on, earlier_climbs };
+        const isLive = previous && !previous.deleted;
+        const record = isLive ? planKind.edit(previous, { changes, stamp }) : newRecord(changes, stamp);
+        refuse(planKind.problem(peakId, record));
+        return record;
+      });
+    }),
+
+    /** Gives the peaks of one day this order. */
+    orderPlans: action((peakIds) =>
+      changeRecords(plans, peakIds, (previous, stamp, position) =>
+        !previous || previous.deleted ? previous : planKind.edit(previous, { changes: { position }, stamp }),
+      ),
+    ),
+
+    unplanPeaks: action((peakIds) => removeRecords(plans, peakIds)),
+
+    /** For badges that a pull has earned, which open no sheet. */
+    awardQuietly: queued(() => award({ unseen: false })),
+
+    markBadgesSeen: queued(async (ids) => {
+      const seen = (entry) => entry && { ...entry, unseen: undefined };
+      // On a full disk they are shown once more at the next launch, but not again now.
+      await unlocks.change(ids, seen).catch(() => ids.forEach((id) => delete unlocks.entries.get(id)?.unseen));
+      disk.show();
     }),
 
     /** Stores a draft, or forgets it if `draft` is null. It stays in memory even when the disk refuses. */
     keepDraft(name, draft) {
-      const drafts = new Map(state().drafts);
+      const drafts = new Map(store.getState().drafts);
       if (draft) drafts.set(name, draft);
       else if (!drafts.delete(name)) return Promise.resolve();
       store.setState({ drafts });
-      return inTurn(() => (draft ? disk.write('draft', [[name, draft]]) : disk.remove('draft', [name]))).catch(
-        () => {},
-      );
+      const write = () => (draft ? disk.values.write(draftKey(name), draft) : disk.values.remove([draftKey(name)]));
+      return queued(write)().catch(() => {});
     },
 
-    acceptClimbs: queued((remotes) =>
-      changeRows(
-        remotes.map(({ id }) => id),
-        (local, index) => mergeClimb(local, remotes[index]),
-      ),
-    ),
-
-    refuseClimb: queued((sent, refusal) =>
-      changeRows([sent.id], (local) =>
-        local?.updated_at === sent.updated_at ? { ...local, sync_state: 'conflict', refusal } : local,
-      ),
-    ),
-
-    /** After a pull from the start: queues again every synced row that the server did not list. */
-    requeueAllBut: queued((idsOnServer) =>
-      changeRows(
-        [...state().rows.keys()].filter((id) => !idsOnServer.has(id)),
-        (local) => (local?.sync_state === 'synced' ? { ...local, sync_state: 'pending' } : local),
-      ),
-    ),
-
-    /** `times` maps achievement ids to the server's unlock times; it must speak for every one of `ids`. */
-    acceptUnlocks: queued((times, ids = ACHIEVEMENT_IDS) =>
-      changeUnlocks(ids, (local, id) => (local || times.has(id)) && mergeUnlock(local, times.get(id))),
-    ),
-
-    award: queued(award),
-
-    moveCursor: queued(async (cursor) => {
-      if (cursor === state().cursor) return;
-      await disk.writeCursor(cursor);
-      store.setState({ cursor, restoring: false });
-    }),
-
-    forgetCursor: queued(disk.removeCursor),
-
-    /** The cursor goes first: rows missing under a kept cursor would never be pulled again. */
-    forgetSynced: queued(async () => {
-      const { rows, unlocks, cursor } = await disk.readAll();
-      // Until a full pull has ended, "synced" may mean synced to a server that has since been restored from a backup.
-      if (!cursor) return;
-      await disk.removeCursor();
-      await disk.remove(
-        'climb',
-        [...rows.keys()].filter((id) => rows.get(id).sync_state === 'synced'),
-      );
-      await disk.remove(
-        'unlock',
-        [...unlocks.keys()].filter((id) => unlocks.get(id).synced),
-      );
-    }),
-
-    wipe: queued(disk.removeAll),
+    /** How many changes have not reached the server. */
+    unsyncedCount: () =>
+      [climbs, plans].flatMap((collection) => collection.idsWhere(({ sync_state }) => sync_state !== 'synced')).length,
   };
 }

@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { climbFields } from '../../rules/climb.js';
+import { KINDS } from '../../rules/records/kinds.js';
+import { createTransfers } from './transfers.js';
 
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 5 * 60 * 1000;
-// Beyond this the fault is the server's, not a row's, and more requests would only add to it.
-const FAILED_ROWS_PER_RUN = 3;
 
-/** `failure` is the kind of the last run's failure, or null. */
+/** `failure` is the kind of the last run's failure, or null. One of our own making is a `fault`. */
 export const IDLE_SYNC = { failure: null };
 
 export function retryDelay(failures, random) {
@@ -14,96 +13,50 @@ export function retryDelay(failures, random) {
 }
 
 /** Keeps one diary in step with the server: pushes, then pulls, one run at a time, and retries by itself. */
-export function createSync({ api, diary, clock, onUnauthorized, onAuthorized }) {
+export function createSync({ api, diary, replica, clock, serverClock, onAuthorized, onUnauthorized, logFault }) {
   const store = createStore(() => IDLE_SYNC);
-  const state = diary.store.getState;
-  const failuresByRow = new Map();
   let running = null;
   let runAgain = false;
   let stopped = false;
   let failedRuns = 0;
   let cancelRetry = () => {};
-  // A pull from the start stores no cursor until it ends, so a killed app starts over and misses nothing.
-  let fullPull = null;
 
-  async function ask(call, ...inputs) {
-    if (!stopped) {
-      const reply = await call(...inputs);
-      if (!stopped) return reply;
-    }
-    throw new Error('This session has ended');
-  }
+  /** Once stopped, no call starts, and no reply that comes late reaches the disk. */
+  const untilStopped = (calls) => {
+    const guarded =
+      (call) =>
+      async (...inputs) => {
+        const result = stopped || (await call(...inputs));
+        if (stopped) throw new Error('This session has ended');
+        return result;
+      };
+    return Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, guarded(call)]));
+  };
+  const liveApi = untilStopped(api);
+  const transfers = createTransfers({ api: liveApi, replica });
+  const steps = untilStopped({ ...transfers, onAuthorized });
 
-  /** Resolves to the failure, if any, that left a row pending. */
-  async function pushClimbs() {
-    const failuresOf = (id) => failuresByRow.get(id) ?? 0;
-    const ids = [...state().rows.values()].filter((row) => row.sync_state === 'pending').map(({ id }) => id);
+  async function pushAll() {
     const failures = [];
-    for (const id of ids.sort((a, b) => failuresOf(a) - failuresOf(b))) {
-      const row = state().rows.get(id);
-      if (row?.sync_state !== 'pending') continue;
-      try {
-        await diary.acceptClimbs([await ask(api.putClimb, id, climbFields(row))]);
-      } catch (failure) {
-        failuresByRow.set(id, failuresOf(id) + 1);
-        if (failure.kind === 'refused' && !stopped) await diary.refuseClimb(row, failure.code);
-        else if (failure.kind !== 'failed') throw failure;
-        else if (failures.push(failure) === FAILED_ROWS_PER_RUN) break;
-      }
-    }
-    return failures[0];
-  }
-
-  async function pushUnlocks() {
-    for (const [id, { unlocked_at, synced }] of state().unlocks) {
-      if (synced) continue;
-      try {
-        const kept = await ask(api.putUnlock, id, { unlocked_at });
-        await diary.acceptUnlocks(new Map([[id, kept.unlocked_at]]), [id]);
-      } catch (failure) {
-        if (failure.kind !== 'refused') throw failure;
-      }
-    }
-  }
-
-  async function pullUnlocks() {
-    const { achievements } = await ask(api.pullUnlocks);
-    await diary.acceptUnlocks(new Map(achievements.map((row) => [row.achievement_id, row.unlocked_at])));
-  }
-
-  async function pullClimbs() {
-    if (!state().cursor) fullPull ??= { cursor: undefined, ids: new Set() };
-    let page;
-    do {
-      page = await ask(api.pullClimbs, fullPull ? fullPull.cursor : state().cursor);
-      await diary.acceptClimbs(page.climbs);
-      if (fullPull) {
-        for (const { id } of page.climbs) fullPull.ids.add(id);
-        fullPull.cursor = page.cursor;
-      } else if (!stopped) await diary.moveCursor(page.cursor);
-    } while (page.more);
-
-    if (!fullPull || stopped) return;
-    await diary.requeueAllBut(fullPull.ids);
-    await diary.moveCursor(page.cursor);
-    fullPull = null;
+    for (const kind of KINDS) failures.push(await steps.push(kind));
+    return failures.find(Boolean);
   }
 
   async function exchange() {
-    if (state().unreadable) await diary.load();
-    if (state().unreadable) throw new Error('The diary could not be read');
-    const heldBack = await pushClimbs();
-    await pushUnlocks();
-    await pullUnlocks();
-    await pullClimbs();
-    if (stopped) return;
-    await onAuthorized();
-    await diary.award();
-    if (heldBack) throw heldBack;
+    if (replica.unreadable()) await diary.load();
+    if (replica.unreadable()) throw Object.assign(new Error('The diary could not be read'), { kind: 'storage' });
+
+    const askedAt = clock.now();
+    serverClock.learn(Date.parse((await liveApi.profile()).server_time), askedAt);
+    await steps.onAuthorized();
+
+    const heldBack = await pushAll();
+    for (const kind of KINDS) await steps.pull(kind);
+    await replica.finishRestoring();
+    await diary.awardQuietly();
     // The pull may have found rows that the server lacks, or earned a badge.
-    const late = await pushClimbs();
-    await pushUnlocks();
-    if (late) throw late;
+    const failure = heldBack ?? (await pushAll());
+    if (failure) throw failure;
   }
 
   async function runOnce() {
@@ -114,10 +67,12 @@ export function createSync({ api, diary, clock, onUnauthorized, onAuthorized }) 
       store.setState(IDLE_SYNC);
     } catch (failure) {
       if (stopped) return;
-      if (failure.kind === 'unauthorized') return onUnauthorized();
+      if (failure.kind === 'unauthorized') return onUnauthorized(failure);
+      if (!failure.kind) logFault(failure);
       failedRuns += 1;
-      store.setState({ failure: failure.kind ?? 'storage' });
+      store.setState({ failure: failure.kind ?? 'fault' });
       cancelRetry = clock.after(Math.max(retryDelay(failedRuns, clock.random()), failure.retryAfterMs ?? 0), run);
+      await replica.show().catch(logFault);
     }
   }
 

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { cleanNotes, dayProblem, lastAllowedDay, notesProblem } from '../../rules/climb.js';
 import { dayBefore, localDay, localNoon, timestamp } from '../../rules/days.js';
 import { diaryOrder, groupByYear } from '../../rules/diary.js';
-import { changeStamp, supersedes } from '../../rules/merge.js';
+import { changeStamp, supersedes } from '../../rules/records/stamps.js';
 import { codeDigits, parseEmail } from '../../rules/sign_in.js';
 
 const SEEDED = { seed: 39 };

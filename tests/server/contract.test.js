@@ -109,7 +109,9 @@ for (const [name, start] of Object.entries({ 'the server': startLocalApi, 'the s
       for (const unlocked_at of [LATE, EARLY, LATE])
         await hiker.call('PUT', '/achievements/first-summit', { unlocked_at });
       const { data } = await hiker.call('GET', '/achievements');
-      assert.deepEqual(data, { achievements: [{ achievement_id: 'first-summit', unlocked_at: EARLY }] });
+      assert.deepEqual(data.achievements, [
+        { achievement_id: 'first-summit', user_id: hiker.user_id, unlocked_at: EARLY },
+      ]);
       assert.equal((await hiker.call('PUT', '/achievements/everest', { unlocked_at: LATE })).status, 400);
     });
 

@@ -22,11 +22,11 @@ const lose = () => Promise.reject(new Error('Lost'));
 
 test('after a 401 another account never sees the pending climbs, and they upload on return', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
-  await Promise.all([phone.save({ notes: 'One' }), phone.save({ notes: 'Two' })]);
-  await phone.session().diary.keepDraft('peak-ruy', { climbed_on: '2026-07-01', notes: 'Private' });
+  for (const notes of ['One', 'Two']) await phone.save({ notes });
+  await phone.session().diary.keepDraft('peak-ruy', { changes: { notes: 'Private' } });
   await endTokens(server);
   await phone.sync();
-  assert.deepEqual(phone.account.store.getState(), { session: null, ended: 'expired' });
+  assert.deepEqual(phone.account.store.getState(), { session: null, ended: 'expired', deleting: false });
 
   const other = await server.signIn();
   await phone.signIn(other.email);
@@ -58,7 +58,7 @@ test('an unreadable token asks for sign-in and loses no row', async (t) => {
   const { read } = phone.vault;
   phone.vault.read = () => Promise.reject(new Error('Could not decrypt'));
   await phone.launch();
-  assert.deepEqual(phone.account.store.getState(), { session: null, ended: 'expired' });
+  assert.deepEqual(phone.account.store.getState(), { session: null, ended: 'expired', deleting: false });
   phone.vault.read = read;
   assert.deepEqual((await phone.signIn(email)).notes(), ['Pending', 'Synced']);
 });
@@ -132,9 +132,12 @@ test('signing out before the first pull has ended keeps what the server may have
 test('deleting the account leaves nothing on the phone, and another phone cannot bring it back', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
   const other = await signedInPhone(server, email);
-  await phone.session().diary.keepDraft('peak-ruy', { climbed_on: '2026-07-01', notes: 'Draft' });
+  await phone.session().diary.keepDraft('peak-ruy', { changes: { notes: 'Draft' } });
   await phone.account.deleteAccount();
-  assert.deepEqual([phone.account.store.getState(), diskText(phone)], [{ session: null, ended: 'deleted' }, '']);
+  assert.deepEqual(
+    [phone.account.store.getState(), diskText(phone)],
+    [{ session: null, ended: 'deleted', deleting: false }, ''],
+  );
   await other.sync();
   assert.deepEqual((await other.signIn(email)).notes(), []);
 });

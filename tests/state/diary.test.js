@@ -31,9 +31,9 @@ for (const damage of ['{"format":1,"val', 'null', '{"format":1,"value":{"peak_id
     await phone.sync();
     phone.disk.set(keyOf(phone, id), damage);
     await phone.launch();
-    assert.deepEqual([phone.notes(), phone.diary().damagedIds], [['Whole'], [id]]);
+    assert.deepEqual([phone.notes(), phone.diary().damagedCount], [['Whole'], 1]);
     await phone.sync();
-    assert.deepEqual([phone.notes(), phone.diary().damagedIds], [['Damaged', 'Whole'], []]);
+    assert.deepEqual([phone.notes(), phone.diary().damagedCount], [['Damaged', 'Whole'], 0]);
   });
 }
 
@@ -44,7 +44,7 @@ test('a failed read is reported, writes nothing back, and is retried', async (t)
   const { getAllKeys } = phone.storage;
   phone.storage.getAllKeys = () => Promise.reject(new Error('Disk error'));
   await (await phone.launch()).sync();
-  assert.equal(phone.diary().unreadable, true);
+  assert.equal(phone.diary().unreadable, 'storage');
   assert.deepEqual(phone.disk, before);
   phone.storage.getAllKeys = getAllKeys;
   await phone.sync();

@@ -40,7 +40,10 @@ test('a format-1 phone store opens whole, and its token still syncs', async (t) 
     ['vishegrad', '2026-07-01', 'Pending', false, 'pending'],
   ];
   assert.deepEqual(contents(phone), { rows: [...SYNCED, ...unsynced], badges: BADGES });
-  assert.deepEqual([phone.diary().drafts.get('peak-vihren').notes, phone.diary().restoring], ['Half written', false]);
+  assert.deepEqual(
+    [phone.diary().drafts.get('peak-vihren').changes.notes, phone.diary().restoring],
+    ['Half written', false],
+  );
   await phone.sync();
   assert.equal(contents(phone).rows.at(-1).at(-1), 'synced');
 });

@@ -16,7 +16,7 @@ async function phonesOfOneHiker(t, count) {
   return { server, email, phones };
 }
 
-const isClimbUpload = ({ method, url }) => method === 'put' && url.startsWith('/climbs');
+const isClimbUpload = ({ method, url }) => method !== 'get' && url.startsWith('/climbs');
 const ourError = (status, code, headers = {}) => ({ status, headers, data: { error: { code, message: code } } });
 
 test('a climb logged offline reaches a phone that pulled in the meantime', async (t) => {
@@ -44,7 +44,7 @@ test('a delete beats an older offline edit everywhere, and the badge stays', asy
   await a.sync();
   await b.sync();
   b.clock.time += 5 * MINUTE;
-  await b.save({ id, notes: 'Edited' });
+  await b.edit(id, { notes: 'Edited' });
   a.clock.time += 10 * MINUTE;
   await a.remove(id);
   await a.sync();
@@ -62,8 +62,9 @@ test('an edit made during an upload outlives the reply, and is sent', async (t) 
   const id = await a.save({ notes: 'v1' });
   a.intercept = async (request, send) => {
     const reply = await send();
-    await a.save({ id, notes: 'v2' });
+    if (!isClimbUpload(request)) return reply;
     a.offline = true;
+    await a.session().diary.editClimb({ id, changes: { notes: 'v2' } });
     return reply;
   };
   await a.sync();
@@ -82,7 +83,7 @@ test('a clock that is a year fast freezes no row and blocks no pull', async (t) 
   const id = await a.save({ notes: 'From the future' });
   await a.sync();
   await b.sync();
-  await b.save({ id, notes: 'Corrected' });
+  await b.edit(id, { notes: 'Corrected' });
   await b.save({ notes: 'Another' });
   await b.sync();
   await a.sync();
@@ -101,7 +102,7 @@ test('a refused climb is marked with the reason, holds up no other, and an edit 
   assert.deepEqual([a.row(refused).sync_state, a.row(refused).refusal], ['conflict', 'future_day']);
   assert.equal(a.row(fine).sync_state, 'synced');
 
-  await a.save({ id: refused, climbed_on: '2026-07-02' });
+  await a.edit(refused, { climbed_on: '2026-07-02' });
   assert.equal(a.row(refused).sync_state, 'pending');
   await a.sync();
   assert.equal(a.row(refused).sync_state, 'synced');
@@ -164,11 +165,12 @@ test('retries back off to a cap, with jitter, and respect Retry-After', async (t
   assert.deepEqual(nextDelay(), [900]);
 });
 
-test('runs never overlap, and each climb is sent once', async (t) => {
+test('runs never overlap, and a backlog is sent once', async (t) => {
   const {
     phones: [a],
   } = await phonesOfOneHiker(t, 1);
-  await Promise.all([a.save(), a.save()]);
+  await a.save();
+  await a.save();
   let [open, most, uploads] = [0, 0, 0];
   a.intercept = (request, send) => {
     most = Math.max(most, ++open);
@@ -176,7 +178,7 @@ test('runs never overlap, and each climb is sent once', async (t) => {
     return send().finally(() => open--);
   };
   await Promise.all([a.sync(), a.sync(), a.sync()]);
-  assert.deepEqual({ most, uploads }, { most: 1, uploads: 2 });
+  assert.deepEqual({ most, uploads }, { most: 1, uploads: 1 });
 });
 
 test('a restore that breaks off says so, allows logging, and finishes later', async (t) => {
@@ -219,7 +221,7 @@ test('a reply in one browser tab does not overwrite an edit made in another', as
   } = await phonesOfOneHiker(t, 1);
   const id = await first.save({ notes: 'First tab' });
   const second = await headlessPhone(server, first.disk).launch();
-  await second.save({ id, notes: 'Second tab' });
+  await second.edit(id, { notes: 'Second tab' });
   await first.sync();
   assert.deepEqual((await second.launch()).notes(), ['Second tab']);
 });

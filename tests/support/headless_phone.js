@@ -33,7 +33,15 @@ export function handClock(time) {
  * Set `offline`, `diskFull`, or `intercept(request, send)` to stand between it and the server.
  */
 export function headlessPhone(server, disk = new Map()) {
-  const phone = { server, disk, clock: handClock(server.clock.time), offline: false, diskFull: false, intercept: null };
+  const phone = {
+    server,
+    disk,
+    faults: [],
+    clock: handClock(server.clock.time),
+    offline: false,
+    diskFull: false,
+    intercept: null,
+  };
   phone.storage = memoryStorage(disk, (_, value) => {
     if (phone.diskFull && value) throw new Error('The disk is full');
   });
@@ -48,7 +56,11 @@ export function headlessPhone(server, disk = new Map()) {
   return Object.assign(phone, {
     async launch() {
       phone.account?.stop();
-      phone.account = createAccount({ ...phone, api: createApiClient({ sendRequest: create({ adapter }) }) });
+      phone.account = createAccount({
+        ...phone,
+        logFault: (fault) => phone.faults.push(fault),
+        api: createApiClient({ sendRequest: create({ adapter }) }),
+      });
       await phone.account.resume();
       return phone;
     },
@@ -60,6 +72,7 @@ export function headlessPhone(server, disk = new Map()) {
         .diary()
         .climbs.map(({ notes }) => notes)
         .sort(),
+    rivals: (id) => (phone.row(id).rival_notes ?? []).map(({ text }) => text),
     sync: () => phone.account.sync(),
 
     async signIn(email) {
@@ -70,10 +83,24 @@ export function headlessPhone(server, disk = new Map()) {
     },
     async save(changes) {
       const climb = { id: randomUUID(), peak_id: 'musala', climbed_on: '2026-07-01', notes: '', ...changes };
-      await phone.session().diary.save(climb);
+      await phone.act((diary) => diary.addClimbs([climb]));
       return climb.id;
     },
-    remove: (id) => phone.session().diary.remove(id),
+    edit: (id, changes, rest) => phone.act((diary) => diary.editClimb({ id, changes, base: phone.row(id), ...rest })),
+    remove: (id) => phone.act((diary) => diary.removeClimbs([id])),
+
+    /** Acts with no signal, so that the test decides when the change is sent. */
+    async act(action) {
+      const { diary, sync } = phone.session();
+      const wasOffline = phone.offline;
+      phone.offline = true;
+      try {
+        await action(diary);
+        await sync.run();
+      } finally {
+        phone.offline = wasOffline;
+      }
+    },
   });
 }
 

@@ -19,8 +19,9 @@ export function httpClient(baseURL, codeFor, options) {
     const pull = async (since) => (await callSignedIn('GET', since ? `/climbs?since=${since}` : '/climbs')).data;
 
     async function putAll(bodies) {
-      for (let start = 0; start < bodies.length; start += 50) {
-        await Promise.all(bodies.slice(start, start + 50).map((body) => put(randomUUID(), body)));
+      for (let start = 0; start < bodies.length; start += 250) {
+        const climbs = bodies.slice(start, start + 250).map((body) => ({ id: randomUUID(), ...climbBody(body) }));
+        await callSignedIn('POST', '/climbs/batch', { climbs });
       }
     }
 

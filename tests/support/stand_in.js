@@ -1,20 +1,24 @@
-import { findAchievement } from '../../rules/achievements.js';
-import { climbFields, climbProblem, hasClimbShape } from '../../rules/climb.js';
-import { isTimestamp, latestDayOnEarth, timestamp } from '../../rules/days.js';
-import { supersedes } from '../../rules/merge.js';
+import { timestamp } from '../../rules/days.js';
+import { digestOf, KINDS } from '../../rules/records/kinds.js';
+import { applyWrite, readWrite } from '../../rules/records/writes.js';
 import { codeDigits, parseEmail } from '../../rules/sign_in.js';
 
 const reply = (status, data = '') => ({ status, data, headers: {} });
-const refuse = (status, code) => reply(status, { error: { code, message: code } });
+const errorOf = (code) => ({ error: { code, message: code } });
+const refuse = (status, code) => reply(status, errorOf(code));
 
 /** The API's routes in memory, for tests that need thousands of servers. The contract tests hold it to the real one. */
 export function createStandIn({ now = Date.now, pageSize = 1000 } = {}) {
-  const accounts = new Map();
-  const tokens = new Map();
-  const codes = new Map();
+  let database = { accounts: new Map(), tokens: new Map(), codes: new Map(), deletions: new Set() };
   let serial = 100000;
 
+  function newAccount(email) {
+    const tables = Object.fromEntries(KINDS.map(({ name }) => [name, new Map()]));
+    return { id: `user-${++serial}`, email, tables, lastChange: 0 };
+  }
+
   function signIn(path, { email: typed = '', code = '' }) {
+    const { accounts, tokens, codes } = database;
     const email = parseEmail(typed);
     if (!email) return refuse(400, 'invalid_email');
     if (path === '/auth/code') {
@@ -24,75 +28,85 @@ export function createStandIn({ now = Date.now, pageSize = 1000 } = {}) {
     const sent = codes.get(email);
     if (sent?.code !== codeDigits(code) || sent.until <= now()) return refuse(401, 'wrong_code');
     codes.delete(email);
-    if (!accounts.has(email))
-      accounts.set(email, { id: `user-${++serial}`, email, climbs: new Map(), unlocks: new Map(), clock: 0 });
+    if (!accounts.has(email)) accounts.set(email, newAccount(email));
     const token = `token-${++serial}`;
-    tokens.set(token, accounts.get(email));
+    tokens.set(token, email);
     return reply(200, { token, user_id: accounts.get(email).id });
   }
 
-  function putClimb(account, id, body) {
-    if (!hasClimbShape(body) || !isTimestamp(body.updated_at)) return refuse(400, 'invalid_request');
-    const row = { id, user_id: account.id, ...climbFields(body) };
-    const problem = climbProblem(row, latestDayOnEarth(now()));
-    if (problem) return refuse(400, problem);
-    const stored = account.climbs.get(id);
-    if (stored && !supersedes(row, stored.row)) return reply(200, stored.row);
-    account.clock = Math.max(now(), account.clock + 1);
-    account.climbs.set(id, { row, changedAt: account.clock });
-    return reply(200, row);
+  const rowOf = (account, kind, id, record) => ({ [kind.idField]: id, user_id: account.id, ...record });
+
+  function write(account, kind, row, { merge }) {
+    const terms = { now: now(), hasHistory: merge === 'fields' };
+    const { problem, id, record: written } = readWrite(kind, row, terms);
+    if (problem) return errorOf(problem);
+    const table = account.tables[kind.name];
+    const record = applyWrite(kind, table.get(id)?.record, written, terms);
+    if (record !== table.get(id)?.record) {
+      account.lastChange = Math.max(now(), account.lastChange + 1);
+      table.set(id, { id, record, changedAt: account.lastChange });
+    }
+    return { kept: rowOf(account, kind, id, record) };
   }
 
-  function pull(account, since) {
+  function pull(account, kind, { since, verify }) {
     const from = since ? Date.parse(since) : 0;
-    const changed = [...account.climbs.values()]
-      .filter(({ changedAt }) => changedAt > from)
-      .sort((a, b) => a.changedAt - b.changedAt);
+    const all = [...account.tables[kind.name].values()];
+    const changed = all.filter(({ changedAt }) => changedAt > from).sort((a, b) => a.changedAt - b.changedAt);
     const page = changed.slice(0, pageSize);
+    const timesOf = (rows) => rows.map(({ changedAt }) => changedAt);
+    const more = changed.length > pageSize;
     return reply(200, {
-      climbs: page.map(({ row }) => row),
+      [kind.collection]: page.map(({ id, record }) => rowOf(account, kind, id, record)),
       cursor: timestamp(page.at(-1)?.changedAt ?? from),
-      more: changed.length > pageSize,
+      more,
+      ...(verify && { changed_at: timesOf(page), digest: more ? undefined : digestOf(timesOf(all)) }),
     });
   }
 
-  function putUnlock({ unlocks }, achievement_id, { unlocked_at }) {
-    if (!findAchievement(achievement_id) || !isTimestamp(unlocked_at)) return refuse(400, 'invalid_request');
-    if (!(unlocks.get(achievement_id)?.unlocked_at < unlocked_at))
-      unlocks.set(achievement_id, { achievement_id, unlocked_at });
-    return reply(200, unlocks.get(achievement_id));
+  function deleteAccount({ id, email }) {
+    const { accounts, tokens, deletions } = database;
+    accounts.delete(email);
+    deletions.add(id);
+    tokens.forEach((owner, token) => owner === email && tokens.delete(token) && deletions.add(token));
   }
 
-  function endTokens(isEnded) {
-    tokens.forEach((owner, token) => isEnded(owner, token) && tokens.delete(token));
-    return reply(204);
-  }
-
-  /** Answers a request given as axios hands it to an adapter. */
-  function answer({ method, url, params, headers, data }) {
-    const [path, query] = url.split('?');
+  function route({ method, url, params, headers, data }) {
+    const [path, search] = url.split('?');
+    const query = { ...Object.fromEntries(new URLSearchParams(search)), ...params };
     const body = data ? JSON.parse(data) : {};
     if (['/auth/code', '/auth/verify'].includes(path)) return signIn(path, body);
 
+    const { accounts, tokens, deletions } = database;
     const token = headers.get('authorization')?.slice('Bearer '.length);
-    const account = tokens.get(token);
-    if (!account) return refuse(401, 'unauthorized');
+    const account = accounts.get(tokens.get(token));
+    if (!account) return refuse(401, deletions.has(token) ? 'account_deleted' : 'unauthorized');
     const [, resource, id] = path.split('/');
+    const kind = KINDS.find(({ collection }) => collection === resource);
+
     const routes = {
-      'post auth': () => endTokens((_, other) => other === token),
-      'delete account': () => accounts.delete(account.email) && endTokens((owner) => owner === account),
-      'put climbs': () => putClimb(account, id, body),
-      'get climbs': () => pull(account, params?.since ?? new URLSearchParams(query).get('since')),
-      'put achievements': () => putUnlock(account, id, body),
-      'get achievements': () => reply(200, { achievements: [...account.unlocks.values()] }),
+      'post auth': () => reply(204, void tokens.delete(token)),
+      'delete account': () => reply(204, deleteAccount(account)),
+      'get account': () =>
+        reply(200, { server_time: timestamp(now()), earlier_deleted: query.earlier && deletions.has(query.earlier) }),
+      'get records': () => pull(account, kind, query),
+      'post records': () => reply(200, { results: body[resource].map((row) => write(account, kind, row, query)) }),
+      'put records'() {
+        const result = write(account, kind, { ...body, [kind.idField]: id }, query);
+        return result.kept ? reply(200, result.kept) : reply(400, result);
+      },
     };
-    return structuredClone(routes[`${method} ${resource}`]());
+    return routes[`${method} ${kind ? 'records' : resource}`]();
   }
 
   return {
-    answer,
-    codeFor: (email) => codes.get(email).code,
-    endAllTokens: () => tokens.clear(),
-    rowsOf: (email) => [...accounts.get(email).climbs.values()].map(({ row }) => row),
+    /** Answers a request given as axios hands it to an adapter. */
+    answer: (request) => JSON.parse(JSON.stringify(route(request))),
+    codeFor: (email) => database.codes.get(email)?.code,
+    endAllTokens: () => database.tokens.clear(),
+    backUp: () => structuredClone(database),
+    restore: (backup) => (database = structuredClone(backup)),
+    recordsOf: (email, kind) =>
+      new Map(Array.from(database.accounts.get(email)?.tables[kind.name] ?? [], ([id, { record }]) => [id, record])),
   };
 }

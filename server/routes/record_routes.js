@@ -1,0 +1,56 @@
+import { BATCH_BYTES, BATCH_RECORDS } from '../../rules/records/kinds.js';
+import { readWrite } from '../../rules/records/writes.js';
+import { Refusal } from '../errors.js';
+import { changesSince } from '../records/changes.js';
+import { recordWriter } from '../records/writer.js';
+
+const query = (properties) => ({ querystring: { type: 'object', properties } });
+
+const WRITE = query({ merge: { const: 'fields' } });
+const PULL = query({
+  since: { anyOf: [{ type: 'string', format: 'utc-milliseconds' }, { const: '' }] },
+  verify: { const: 'true' },
+});
+
+const malformed = (field) =>
+  Object.assign(new Refusal('invalid_request'), { message: `${field} is missing or malformed` });
+
+/** The routes of one kind of record: a write, a batch of writes, and a pull. */
+export async function recordRoutes(app, { kind, db, now }) {
+  const { collection, idField } = kind;
+  const writeBatch = recordWriter(db, kind, now);
+
+  /** For each row, the one that was kept, as JSON text, or a Refusal. */
+  async function write({ userId, query: { merge } }, rows) {
+    const terms = { now: now(), hasHistory: merge === 'fields' };
+    const read = rows.map((row) => readWrite(kind, row, terms));
+    const writes = read.filter(({ problem }) => !problem);
+    const results = (writes.length > 0 ? await writeBatch({ userId, writes, ...terms }) : []).values();
+    return read.map(({ problem, field }) =>
+      field ? malformed(field) : problem ? new Refusal(problem) : results.next().value,
+    );
+  }
+
+  app.put(`/${collection}/:id`, { schema: WRITE }, async (request, reply) => {
+    const [kept] = await write(request, [{ ...request.body, [idField]: request.params.id }]);
+    if (kept instanceof Refusal) throw kept;
+    return reply.type('application/json').send(kept);
+  });
+
+  app.post(`/${collection}/batch`, { schema: WRITE, bodyLimit: BATCH_BYTES }, async (request, reply) => {
+    const rows = request.body?.[collection];
+    if (!Array.isArray(rows)) throw malformed(collection);
+    if (rows.length > BATCH_RECORDS) throw new Refusal('batch_too_large');
+    const results = (await write(request, rows)).map((kept) =>
+      kept instanceof Refusal
+        ? JSON.stringify({ error: { code: kept.code, message: kept.message } })
+        : `{"kept":${kept}}`,
+    );
+    return reply.type('application/json').send(`{"results":[${results.join()}]}`);
+  });
+
+  app.get(`/${collection}`, { schema: PULL }, async ({ userId, query: { since, verify } }, reply) => {
+    const page = await changesSince(db, kind, { userId, since: since ? Date.parse(since) : 0, verify });
+    return reply.type('application/json').send(page);
+  });
+}
