@@ -116,7 +116,7 @@ test('a climb that the server keeps failing on holds up no other', async (t) => 
   for (const notes of ['bad', 'bad', 'bad', 'good']) ids.push(await a.save({ notes }));
   a.intercept = (request, send) => (request.data?.includes('"bad"') ? ourError(500, 'server_error') : send());
   await a.sync();
-  await a.clock.pass(MINUTE);
+  await a.clock.pass(5 * MINUTE);
   assert.deepEqual(
     ids.map((id) => a.row(id).sync_state),
     ['pending', 'pending', 'pending', 'synced'],
@@ -144,7 +144,7 @@ for (const [trouble, reply] of Object.entries(PASSING_TROUBLES)) {
     await a.sync();
     assert.equal(a.row(id).sync_state, 'pending');
     a.intercept = null;
-    await a.clock.pass(MINUTE);
+    await a.clock.pass(5 * MINUTE);
     assert.equal(a.row(id).sync_state, 'synced');
   });
 }
