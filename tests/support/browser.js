@@ -7,15 +7,31 @@ const geolocationOf = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitu
 const enlargeText = (scale) =>
   addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = `${scale * 100}%`));
 
+/** Runs in the page. Resolves once taps are let through again, and several frames in a row have changed nothing. */
+async function comeToRest(stillFrames) {
+  let still = 0;
+  const watcher = new MutationObserver(() => (still = 0));
+  watcher.observe(document.body, { attributes: true, characterData: true, childList: true, subtree: true });
+  const willEnd = ({ playState, effect }) => playState === 'running' && effect.getTiming().iterations < Infinity;
+  const isBusy = () => document.querySelector('[data-testid=tap-shield]') || document.getAnimations().some(willEnd);
+  while (still < stillFrames) {
+    await new Promise(requestAnimationFrame);
+    still = isBusy() ? 0 : still + 1;
+  }
+  watcher.disconnect();
+  return true;
+}
+
 /** One tab of the app, driven as a hiker would. It keeps every console complaint and every request to another host. */
 async function openTab({ server, complaints }, context, path = '/') {
   const page = await context.newPage();
   page.setDefaultTimeout(15000);
   page.on('pageerror', (error) => complaints.push(error.stack));
   page.on('console', (message) => {
-    // Chromium itself reports each request that fails or is refused, which tests cause on purpose.
+    // Chromium itself reports each request that fails or is refused, and Playwright a blocked worker. Tests cause both.
     const isComplaint =
-      ['error', 'warning'].includes(message.type()) && !/^Failed to load resource/.test(message.text());
+      ['error', 'warning'].includes(message.type()) &&
+      !/^(Failed to load resource|Service Worker registration blocked)/.test(message.text());
     if (isComplaint) complaints.push(message.text());
   });
   page.on('request', (request) => {
@@ -39,7 +55,7 @@ async function openTab({ server, complaints }, context, path = '/') {
         .filter({ hasText: new RegExp(`^${expected}/39$`) })
         .waitFor(),
     /** Sheets and the map go on moving for a moment after a tap. */
-    settle: () => page.waitForTimeout(500),
+    settle: () => page.waitForFunction(comeToRest, 6),
     moveTo: (place) => context.setGeolocation(geolocationOf(place)),
 
     async signIn(email = newEmail()) {
@@ -84,9 +100,18 @@ export async function startBrowserWorld() {
     server,
     browser,
     complaints,
-    openTab: (context, path) => openTab({ server, complaints }, context, path),
+    openTab: (context, path, site = server) => openTab({ server: site, complaints }, context, path),
 
-    async openPhone({ width = 390, height = 800, textScale, position, path, prepare, ...options } = {}) {
+    async openPhone({
+      server: site = server,
+      width = 390,
+      height = 800,
+      textScale,
+      position,
+      path,
+      prepare,
+      ...options
+    } = {}) {
       const context = await browser.newContext({
         viewport: { width, height },
         locale: 'en-GB',
@@ -96,7 +121,7 @@ export async function startBrowserWorld() {
       });
       if (textScale) await context.addInitScript(enlargeText, textScale);
       await prepare?.(context);
-      return openTab({ server, complaints }, context, path);
+      return openTab({ server: site, complaints }, context, path);
     },
 
     async stop() {

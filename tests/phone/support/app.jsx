@@ -9,6 +9,17 @@ import { relayTo } from './signal';
 
 configure({ asyncUtilTimeout: 15000 });
 
+// Only to list the app's stores, so that a launch can empty them as a new process would.
+jest.mock('zustand/vanilla', () => {
+  const made = [];
+  function createStore(initialise) {
+    made.push(jest.requireActual('zustand/vanilla').createStore(initialise));
+    return made.at(-1);
+  }
+  return { createStore, made };
+});
+let appStores;
+
 /** The real server, and the phone's signal to it. */
 export const world = {};
 
@@ -29,6 +40,7 @@ beforeAll(async () => {
     .spyOn(console, 'error')
     .mockImplementation((text, ...rest) => /not wrapped in act/.test(text) || error(text, ...rest));
   require('../../../App');
+  appStores = [...require('zustand/vanilla').made];
 }, 300000);
 
 beforeEach(async () => {
@@ -45,11 +57,7 @@ afterAll(async () => {
 /** Starts the app with nothing but what the phone has stored. */
 export async function launch() {
   const { default: App } = require('../../../App');
-  const { position, useLaunch } = require('../../../state/services');
-  const { useOverlays } = require('../../../state/overlays');
-  const { useFilters } = require('../../../state/peak_filters');
-  for (const store of [position.store, useLaunch, useOverlays, useFilters])
-    store.setState(store.getInitialState(), true);
+  for (const store of appStores) store.setState(store.getInitialState(), true);
   render(<App />);
   await screen.findByTestId(/^(tab-home|email-input)$/);
 }
