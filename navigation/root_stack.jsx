@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Toast } from '../components/sheets/toast';
@@ -9,6 +9,7 @@ import { findPeak } from '../rules/catalogue.js';
 import { WelcomeScreen } from '../screens/welcome';
 import { useSession } from '../state/diary_hooks';
 import { useOverlays } from '../state/overlays';
+import { account } from '../state/services';
 import { useSettings } from '../state/settings';
 import { useWording } from '../state/use_wording';
 import { backArrow } from './back_arrow';
@@ -40,6 +41,16 @@ const HEADER = {
   headerTitleStyle: { fontFamily: fonts.bold, fontSize: 20, fontWeight: 'normal' },
 };
 
+// A newcomer's link waits behind Welcome. These two ask for no screen in particular, so a guest still starts on Peaks.
+const WAYS_IN = /^\/?(sign-in)?(\?|$)/;
+const LINKING = {
+  ...links,
+  getStateFromPath(path, config) {
+    const isNewcomer = !account.store.getState().session && !useSettings.getState().guest;
+    return isNewcomer && WAYS_IN.test(path) ? undefined : getStateFromPath(path, config);
+  },
+};
+
 function Screens() {
   const { t, localText } = useWording();
   const isSignedIn = Boolean(useSession());
@@ -48,7 +59,6 @@ function Screens() {
   const peakTitle = ({ route }) => ({ title: localText(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
 
   return (
-    // A newcomer's link waits behind Welcome, and opens once they have signed in or gone on as a guest.
     <Stack.Navigator
       screenOptions={HEADER}
       screenLayout={screenLayout}
@@ -80,7 +90,7 @@ export function RootStack() {
   return (
     <>
       <UnderOverlays>
-        <NavigationContainer theme={THEME} linking={links}>
+        <NavigationContainer theme={THEME} linking={LINKING}>
           <Screens />
         </NavigationContainer>
       </UnderOverlays>
