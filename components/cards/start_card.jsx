@@ -78,17 +78,28 @@ function NearestVillageCard({ village, testID, directionsID }) {
 
 /** A card for each of a peak's starts, or for its nearest village when it has none. */
 export function StartCards({ peak }) {
+  const { t } = useWording();
   const village = nearestVillageOf(peak);
   if (village)
     return <NearestVillageCard testID="nearest-village" directionsID="directions-village" village={village} />;
-  return startsOf(peak).map((start, index) => (
-    <StartCard
-      key={start.name_en}
-      testID="start-card"
-      directionsID={index === 0 ? 'directions-start' : 'directions-other-start'}
-      start={start}
-    />
-  ));
+  const starts = startsOf(peak);
+  return (
+    <>
+      {starts.map((start, index) => (
+        <StartCard
+          key={start.name_en}
+          testID="start-card"
+          directionsID={index === 0 ? 'directions-start' : 'directions-other-start'}
+          start={start}
+        />
+      ))}
+      {starts.some(({ km, ascent_m, minutes }) => km || ascent_m || minutes) && (
+        <AppText kind="small" colour="muted">
+          {t('start.reports')}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 /** The first of `StartCards` alone, for the map's summary. */

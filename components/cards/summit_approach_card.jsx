@@ -19,12 +19,9 @@ import { SummitPointer } from './summit_pointer';
 const ROUNDING_M = 10;
 const JUST_NOW_S = 5;
 
-function distanceInWords({ metres, direction }, wording) {
-  const distance =
-    metres < ROUNDING_M
-      ? wording.t('approach.under', { distance: wording.metres(ROUNDING_M) })
-      : wording.metres(Math.round(metres / ROUNDING_M) * ROUNDING_M);
-  return direction ? `${distance} ${wording.t(`bearing.${direction.point}`)}` : distance;
+function distanceInWords(distance, { t, metres }) {
+  if (distance < ROUNDING_M) return t('approach.under', { distance: metres(ROUNDING_M) });
+  return metres(Math.round(distance / ROUNDING_M) * ROUNDING_M);
 }
 
 function fixInWords({ accuracy, ageMs }, { t, metres }) {
@@ -75,7 +72,7 @@ function Approach({ compact }) {
   const approach = useApproach();
   const flexBasis = useTextWidth(140);
   if (!approach) return null;
-  const { peak } = approach;
+  const { peak, direction } = approach;
   const verdict = verdictOf(approach);
   const hint = localText(peak, 'summit_hint');
 
@@ -87,8 +84,9 @@ function Approach({ compact }) {
           <AppText kind="small" colour="muted">
             {t('approach.to_summit', { peak: hasNamesake(peak) ? fullName(peak) : localText(peak, 'name') })}
           </AppText>
-          <AppText testID="summit-distance" kind={compact ? 'name' : 'title'} maxScale={1.6}>
-            {distanceInWords(approach, wording)}
+          <AppText testID="summit-distance" kind={compact ? 'name' : 'display'} maxScale={1.6}>
+            {distanceInWords(approach.metres, wording)}
+            {direction && <AppText kind="strong" maxScale={1.6}>{` ${t(`bearing.${direction.point}`)}`}</AppText>}
           </AppText>
         </View>
       </View>
@@ -98,7 +96,7 @@ function Approach({ compact }) {
         </AppText>
       )}
       <AppText testID="summit-certainty" kind={compact ? 'tiny' : 'small'} colour="muted">
-        {`${fixInWords(approach, wording)} ${t('approach.summit_error', { distance: metres(SUMMIT_ERROR_M) })}`}
+        {`${fixInWords(approach, wording)}\n${t('approach.summit_error', { distance: metres(SUMMIT_ERROR_M) })}`}
       </AppText>
       <AccessCaution testID="summit-caution" peak={peak} />
       {hint && <NoticeCard testID="summit-hint" icon={faMagnifyingGlassLocation} text={hint} />}

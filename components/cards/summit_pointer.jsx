@@ -1,7 +1,7 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { faMountain } from '@fortawesome/free-solid-svg-icons/faMountain';
+import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { StyleSheet, View } from 'react-native';
 import { useHeading } from '../../state/approach_hooks';
 import { useWording } from '../../state/use_wording';
@@ -24,10 +24,10 @@ function Sign({ size, shape, ink = 'navy', fill }) {
 }
 
 /** An arrow that did not turn with the phone would mislead, so without a compass there is none. */
-function Arrow({ size, bearing }) {
+function Arrow({ size, bearing, fallback }) {
   const { t } = useWording();
   const heading = useHeading();
-  if (heading === null) return <Sign size={size} shape={faMountain} />;
+  if (heading === null) return fallback;
   const turn = Math.round(bearing - heading + 360) % 360;
   return (
     <Dial
@@ -51,9 +51,13 @@ export function SummitPointer({ approach, size }) {
   const { peak, direction, isFresh, isAtTop } = approach;
   if (peak.summit_closed) return <Sign size={size} shape={faBan} ink="darkRed" fill="paleRed" />;
   if (!isFresh) return <Sign size={size} shape={faClock} ink="amberInk" fill="paleAmber" />;
-  if (direction) return <Arrow size={size} bearing={direction.degrees} />;
-  if (isAtTop) return <Sign size={size} shape={faFlag} ink="greenInk" fill="paleGreen" />;
-  return <Sign size={size} shape={faMountain} />;
+  // Not a mountain: in this dial its triangle would be taken for an arrow that points ahead.
+  const sign = isAtTop ? (
+    <Sign size={size} shape={faFlag} ink="greenInk" fill="paleGreen" />
+  ) : (
+    <Sign size={size} shape={faLocationCrosshairs} />
+  );
+  return direction ? <Arrow size={size} bearing={direction.degrees} fallback={sign} /> : sign;
 }
 
 const styles = StyleSheet.create({
