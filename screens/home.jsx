@@ -1,4 +1,5 @@
 import { DiaryNoticeCard } from '../components/cards/diary_notice_card';
+import { DraftOfferCard } from '../components/cards/draft_offer_card';
 import { EmptyCard } from '../components/cards/empty_card';
 import { HomeTiles } from '../components/cards/home_tiles';
 import { InvitationCard } from '../components/cards/invitation_card';
@@ -35,6 +36,7 @@ export function HomeScreen() {
         />
         <SummitApproachCard />
         <DiaryNoticeCard />
+        <DraftOfferCard />
         <ProgressCard summary={summary} climbed={climbed} unknown={unknown} />
         {!session && <InvitationCard />}
         {isEmpty && <EmptyCard text={t('home.empty')} />}
