@@ -9,6 +9,7 @@ import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { Icon } from '../controls/icon';
 import { Tappable } from '../controls/tappable';
+import { useTextWidth } from '../hooks/use_text_width';
 import { CARD_NAME_SCALE, colours, surfaces } from '../theme';
 import { CalendarChip } from './calendar_chip';
 
@@ -74,6 +75,8 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
   const { t, localText, climbDate, language } = useWording();
   const peak = findPeak(climb.peak_id);
   const mountain = !underPeak && mountainOf(peak, language);
+  // With large text the sync mark moves to a line of its own, rather than break the name.
+  const flexBasis = useTextWidth(112);
   const hasRivalNotes = climb.rival_notes?.length > 0;
 
   return (
@@ -85,7 +88,7 @@ export const ClimbCard = memo(function ClimbCard({ climb, underYear, underPeak, 
       {!underPeak && <CalendarChip climb={climb} underYear={underYear} />}
       <View style={styles.entry}>
         <View style={styles.heading}>
-          <AppText kind="name" maxScale={CARD_NAME_SCALE} style={styles.title}>
+          <AppText kind="name" maxScale={CARD_NAME_SCALE} style={[styles.title, { flexBasis }]}>
             {underPeak ? climbDate(climb) : localText(peak, 'name')}
             {mountain && <AppText kind="small" colour="muted">{` ${mountain}`}</AppText>}
           </AppText>
@@ -108,10 +111,9 @@ const styles = StyleSheet.create({
   roomy: { paddingHorizontal: 12 },
   cautioned: { borderColor: colours.amber },
   entry: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  // With large text the mark moves to a line of its own, rather than break the name.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
-  mark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 8 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 3 },
   matched: { backgroundColor: colours.paleAmber },
   rival: {
     marginTop: 2,

@@ -23,7 +23,8 @@ function DiaryHeader({ query, shown, total }) {
   const unknown = useDiaryIsUnknown();
   const peakCount = useClimbed().size;
   const counts = { climbs: t('diary.climbs', { count: total }), peaks: t('diary.peaks', { count: peakCount }) };
-  const line = query.trim() ? t('diary.shown', { shown, total }) : t('diary.counts', counts);
+  const isSearching = query.trim() !== '';
+  const line = isSearching ? t('diary.shown', { shown, total }) : t('diary.counts', counts);
   const clear = { label: t('peaks.clear_search'), onPress: () => setDiaryQuery('') };
 
   return (
@@ -32,14 +33,15 @@ function DiaryHeader({ query, shown, total }) {
       <DiaryNoticeCard />
       {!session && <InvitationCard />}
       {session && !unknown && total === 0 && <EmptyCard text={t('diary.empty')} />}
-      {session && (
+      {(total > 0 || query !== '') && (
+        <SearchBox testID="diary-search" label={t('diary.search')} value={query} onChangeText={setDiaryQuery} />
+      )}
+      {/* Results need the little room that the keyboard leaves. */}
+      {session && !isSearching && (
         <ButtonRow>
           <LogButton />
           <AddManyButton />
         </ButtonRow>
-      )}
-      {(total > 0 || query !== '') && (
-        <SearchBox testID="diary-search" label={t('diary.search')} value={query} onChangeText={setDiaryQuery} />
       )}
       {total > 0 && shown === 0 && <EmptyCard text={t('diary.no_match')} action={clear} />}
     </>
