@@ -1,20 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterPaint } from '../components/hooks/after_paint';
 import { useSize } from '../components/hooks/use_size';
-import { controlBoxes } from '../components/map/control_layout';
 import { MapControls } from '../components/map/map_controls';
 import { MapSheet } from '../components/map/map_sheet';
 import { PeakMap } from '../components/map/peak_map';
-import { useMapPlan } from '../components/map/use_map_plan';
-import { useRenderer } from '../components/map/use_renderer';
-import { useSheetStops } from '../components/map/use_sheet_stops';
 import { CLIP, colours } from '../components/theme';
 import { findPeak } from '../rules/catalogue.js';
-import { useFix, usePositionWatch } from '../state/position_hooks';
+import { MapProvider, useMap } from '../state/map_hooks';
+import { usePositionWatch } from '../state/position_hooks';
 import { position } from '../state/services';
 import { useSettings } from '../state/settings';
 
@@ -22,62 +19,38 @@ function askOnce() {
   if (useSettings.getState().location_permission === 'unknown') position.ask();
 }
 
-function MeasuredMap({ size, isHidden, route, navigation }) {
-  const sheet = useSheetStops(size);
-  const { renderer, toggle } = useRenderer();
-  const plan = useMapPlan({ sheet, renderer });
-  const { camera, pin } = plan;
-  const statusBar = useSafeAreaInsets().top;
-  const buttonCount = toggle ? 3 : 2;
-  const covered = useMemo(
-    () => controlBoxes(sheet.mapSize, { statusBar, buttonCount }),
-    [sheet.mapSize, statusBar, buttonCount],
-  );
-
-  const requested = findPeak(route.params?.peak);
-  const reveal = useEffectEvent(() => {
-    plan.reveal(requested);
+/** Shows the peak that "Open on map" asks for, once. */
+function RequestedPeak({ peak, navigation }) {
+  const map = useMap();
+  useLayoutEffect(() => {
+    if (!peak) return;
+    map.reveal(peak);
     navigation.setParams({ peak: undefined });
-  });
-  useEffect(() => {
-    if (requested) reveal();
-  }, [requested]);
-
-  return (
-    <>
-      <View style={sheet.mapSize}>
-        <PeakMap
-          renderer={renderer}
-          size={sheet.mapSize}
-          covered={covered}
-          goal={camera.goal}
-          peaks={plan.peaks}
-          selectedId={plan.selected?.id ?? pin?.id}
-          me={useFix()}
-          pin={pin?.id ? null : pin}
-          onRest={camera.onRest}
-          onTap={plan.tap}
-          onHold={plan.hold}
-        />
-        <MapControls plan={plan} renderer={renderer} onSwitch={toggle} />
-      </View>
-      {/* Once it has measured itself as nothing, the sheet never finds its place again. */}
-      {!isHidden && (
-        <AfterPaint>
-          <MapSheet plan={plan} sheet={sheet} />
-        </AfterPaint>
-      )}
-    </>
-  );
+  }, [map, peak, navigation]);
+  return null;
 }
 
-export function MapScreen(props) {
+export function MapScreen({ route, navigation }) {
   const [size, onLayout, isHidden] = useSize();
+  const { top } = useSafeAreaInsets();
   usePositionWatch();
-  useFocusEffect(useCallback(() => askOnce(), []));
+  useFocusEffect(askOnce);
   return (
     <GestureHandlerRootView testID="map-screen" onLayout={onLayout} style={styles.screen}>
-      {size && <MeasuredMap size={size} isHidden={isHidden} {...props} />}
+      {size && (
+        <MapProvider {...size} statusBar={top}>
+          <RequestedPeak peak={findPeak(route.params?.peak)} navigation={navigation} />
+          <PeakMap>
+            <MapControls />
+          </PeakMap>
+          {/* Once it has measured itself as nothing, the sheet never finds its place again. */}
+          {!isHidden && (
+            <AfterPaint>
+              <MapSheet />
+            </AfterPaint>
+          )}
+        </MapProvider>
+      )}
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,7 @@
 // Draws the app's icons, its splash image and the PNG markers for Google's map.
-import { MARKER_ART } from '../components/map/marker_art.js';
+import { markerSvg } from '../components/map/marker_art.js';
 import { colours } from '../components/palette.js';
+import { MARKER_RADII } from '../rules/map/markers.js';
 import { launchChromium } from './chromium.js';
 
 const { navy, teal, green, white, amber } = colours;
@@ -18,13 +19,21 @@ const emblem = (scale, ground = '') =>
 const square = (radius) => `<rect x="-50" y="-50" width="100" height="100" rx="${radius}" fill="${navy}"/>`;
 
 const pictures = [
-  ['icon', 1024, emblem(0.85, square(0))],
+  ['assets/images/icon', 1024, emblem(0.85, square(0))],
   // Android shows only the middle two thirds of these, cut to a circle.
-  ['adaptive_icon', 1024, emblem(0.52)],
-  ['splash', 1024, emblem(0.8)],
-  ['favicon', 64, emblem(0.95, square(20))],
-  ...Object.entries(MARKER_ART).flatMap(([name, { radius, svg }]) =>
-    [1, 2, 3].map((density) => [`markers/${name}${density > 1 ? `@${density}x` : ''}`, 2 * radius * density, svg]),
+  ['assets/images/adaptive_icon', 1024, emblem(0.52)],
+  ['assets/images/splash', 1024, emblem(0.8)],
+  ['assets/images/favicon', 64, emblem(0.95, square(20))],
+  // The browser build's home-screen icons. A launcher may cut the maskable one to a circle four fifths as wide.
+  ...[192, 512].map((size) => [`public/icons/icon_${size}`, size, emblem(0.85, square(20))]),
+  ['public/icons/maskable_512', 512, emblem(0.66, square(0))],
+  ['public/icons/apple_180', 180, emblem(0.85, square(0))],
+  ...Object.entries(MARKER_RADII).flatMap(([art, radius]) =>
+    [1, 2, 3].map((density) => [
+      `assets/images/markers/${art}${density > 1 ? `@${density}x` : ''}`,
+      2 * radius * density,
+      markerSvg(art),
+    ]),
   ),
 ];
 
@@ -33,6 +42,6 @@ const page = await browser.newPage();
 for (const [name, size, svg] of pictures) {
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`<style>body{margin:0}svg{display:block;width:100vw;height:100vh}</style>${svg}`);
-  await page.screenshot({ path: `assets/images/${name}.png`, omitBackground: name !== 'icon' });
+  await page.screenshot({ path: `${name}.png`, omitBackground: name !== 'assets/images/icon' });
 }
 await browser.close();

@@ -9,38 +9,23 @@ import { FONT_FILES } from '../font_files';
 import { colours, fonts } from '../theme';
 import { createLeafletMap } from './leaflet/leaflet_map.js';
 
-const THEME = {
-  '--land': colours.land,
-  '--ink': colours.ink,
-  '--muted': colours.muted,
-  '--regular': fonts.regular,
-  '--bold': fonts.bold,
-};
+const THEME = { '--land': colours.land, '--regular': fonts.regular, '--bold': fonts.bold };
 
-export default function BundledMap({ view, markers, labels, labelZoom, name, language, interactive, ...callbacks }) {
+export default function BundledMap({ camera, scene, label, language, onRest, onTouch, onTap, onHold }) {
   useFonts(FONT_FILES);
   const container = useRef(null);
   const map = useRef(null);
 
-  const report = useEffectEvent((callback, value) => callbacks[callback](value));
-  const create = useEffectEvent(() =>
-    createLeafletMap(container.current, {
-      view,
-      interactive,
-      onRest: (camera) => report('onRest', camera),
-      onTap: (place) => report('onTap', place),
-      onHold: (place) => report('onHold', place),
-    }),
-  );
-  const travel = useEffectEvent(() => map.current.goTo(view));
+  const report = useEffectEvent((name, value) => ({ onRest, onTouch, onTap, onHold })[name](value));
+  const create = useEffectEvent(() => createLeafletMap(container.current, camera, report));
+  const travel = useEffectEvent(() => map.current.goTo(camera));
 
   useEffect(() => {
     map.current = create();
     return map.current.remove;
   }, []);
-  useEffect(() => travel(), [view.serial]);
-  useEffect(() => map.current.showMarkers(markers), [markers]);
-  useEffect(() => map.current.showLabels(labels, labelZoom), [labels, labelZoom]);
+  useEffect(() => travel(), [camera.serial]);
+  useEffect(() => map.current.draw(scene), [scene]);
 
-  return <div ref={container} className="bundled-map" role="group" aria-label={name} lang={language} style={THEME} />;
+  return <div ref={container} className="bundled-map" role="group" aria-label={label} lang={language} style={THEME} />;
 }

@@ -2,52 +2,81 @@ import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasGoogleMaps } from '../../device/google_maps';
+import { BUTTONS, CHIPS, NOTE_HEIGHT } from '../../rules/map/layout.js';
+import { useMap, useMapState } from '../../state/map_hooks';
+import { STATUSES } from '../../state/map_store.js';
 import { useWording } from '../../state/use_wording';
+import { AppText } from '../controls/app_text';
 import { IconButton } from '../controls/button';
 import { ChipChoice } from '../controls/chip';
-import { surfaces } from '../theme';
-import { BUTTONS, CHIPS } from './control_layout';
+import { colours, surfaces } from '../theme';
 
-const STATUSES = [null, 'unclimbed', 'climbed'];
 // Any larger, and the chips would wrap and cover a small phone's map.
 const CHIP_SCALE = 1.15;
 
-export function MapControls({ plan, renderer, onSwitch }) {
+function Chips() {
   const { t } = useWording();
-  const { top } = useSafeAreaInsets();
+  const map = useMap();
+  const status = useMapState((state) => state.status);
   const options = STATUSES.map((value) => ({
     value,
     label: t(`status.${value ?? 'all'}`),
     testID: `map-${value ?? 'all'}`,
   }));
+  const measure = ({ nativeEvent: { layout } }) => layout.height && map.measure({ chipsHeight: layout.height });
   return (
-    <>
+    <View onLayout={measure} style={styles.seeThrough}>
       <ChipChoice
         label={t('filters.status')}
         options={options}
-        value={plan.status}
-        onChoose={plan.filter}
+        value={status}
+        onChoose={map.filter}
         maxScale={CHIP_SCALE}
-        style={[styles.chips, { top: top + CHIPS.top }]}
       />
-      <View style={styles.buttons}>
-        {onSwitch && (
-          <IconButton
+    </View>
+  );
+}
+
+function RoundButton(props) {
+  return <IconButton style={styles.round} {...props} />;
+}
+
+export function MapControls() {
+  const { t } = useWording();
+  const map = useMap();
+  const [renderer, statusBar, showsTrailsNote] = useMapState((state) => [
+    state.renderer,
+    state.frame.statusBar,
+    state.showsTrailsNote,
+  ]);
+  return (
+    <>
+      <View style={[styles.top, styles.seeThrough, { top: statusBar + CHIPS.top }]}>
+        <Chips />
+        {showsTrailsNote && (
+          <View testID="no-trails" style={styles.note}>
+            <AppText kind="tiny" colour="amberInk" maxScale={CHIP_SCALE}>
+              {t('map.no_trails')}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={[styles.buttons, styles.seeThrough]}>
+        {hasGoogleMaps() && (
+          <RoundButton
             testID="switch-map"
             label={t(`map.leave_${renderer}`)}
             icon={faLayerGroup}
-            onPress={onSwitch}
-            style={styles.round}
+            onPress={map.switchRenderer}
           />
         )}
-        <IconButton testID="fit-all" label={t('map.fit')} icon={faExpand} onPress={plan.fitAll} style={styles.round} />
-        <IconButton
+        <RoundButton testID="fit-all" label={t('map.fit')} icon={faExpand} onPress={map.fit} />
+        <RoundButton
           testID="my-location"
           label={t('map.my_location')}
           icon={faLocationCrosshairs}
-          onPress={plan.locate}
-          style={styles.round}
+          onPress={map.locate}
         />
       </View>
     </>
@@ -55,7 +84,19 @@ export function MapControls({ plan, renderer, onSwitch }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { position: 'absolute', left: CHIPS.side, right: CHIPS.side },
-  buttons: { position: 'absolute', ...BUTTONS, pointerEvents: 'box-none' },
-  round: { ...surfaces.row, ...surfaces.floating, borderRadius: 22 },
+  seeThrough: { pointerEvents: 'box-none' },
+  top: { position: 'absolute', left: CHIPS.side, right: CHIPS.side },
+  note: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    height: NOTE_HEIGHT,
+    paddingHorizontal: 8,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colours.amber,
+    backgroundColor: colours.paleAmber,
+    pointerEvents: 'none',
+  },
+  buttons: { position: 'absolute', right: BUTTONS.right, bottom: BUTTONS.bottom, gap: BUTTONS.gap },
+  round: { ...surfaces.row, ...surfaces.floating, borderRadius: BUTTONS.size / 2 },
 });

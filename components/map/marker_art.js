@@ -1,33 +1,47 @@
-// The drawing of every marker, as SVG. The bundled map uses it as it is; `npm run pictures` makes Google's PNGs from it.
+// Every marker, as SVG paths centred on its place. `npm run pictures` makes Google's PNGs from them.
+import { MARKER_RADII } from '../../rules/map/markers.js';
 import { colours } from '../palette.js';
 
-const { white, green, rock, navy, amber } = colours;
+const { white, green, rock, navy, amber, darkRed } = colours;
+const BLUE = '#1565d8';
 
-const tick = `<circle r="11" fill="${green}" stroke="${white}" stroke-width="2"/>
-  <path d="M-5 0.5l3.5 3.5l6.5 -7.5" fill="none" stroke="${white}" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>`;
-const summit = `<path d="M0 -11L11 8.5H-11Z" fill="${rock}" stroke="${white}" stroke-width="2" stroke-linejoin="round"/>
-  <path d="M0 -7L3.5 -0.8L1.2 -1.8L0 0L-1.2 -1.8L-3.5 -0.8Z" fill="${white}"/>`;
-const halo = `<circle r="18" fill="${amber}" fill-opacity="0.85" stroke="${navy}" stroke-width="2"/>`;
+const circle = (r) => `M${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+const filled = (d, fill, rest) => ({ d, fill, ...rest });
+const edge = (stroke, strokeWidth) => ({ stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' });
+const enlarged = (paths, transform) => paths.map((path) => ({ ...path, transform }));
 
-function art(radius, shapes) {
-  const size = 2 * radius;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${-radius} ${-radius} ${size} ${size}">${shapes}</svg>`;
-  return { radius, svg };
-}
+const tick = [filled(circle(11), green, edge(white, 2)), filled('M-5 0.5l3.5 3.5l6.5 -7.5', 'none', edge(white, 2.5))];
+const summit = [
+  filled('M0 -11L11 8.5H-11Z', rock, edge(white, 2)),
+  filled('M0 -7L3.5 -0.8L1.2 -1.8L0 0L-1.2 -1.8L-3.5 -0.8Z', white),
+];
+const halo = filled(circle(18), amber, { fillOpacity: 0.85, ...edge(navy, 2) });
 
-/** Each is centred on its place. The bundled map draws later ones over earlier ones. */
 export const MARKER_ART = {
-  unclimbed: art(12, summit),
-  climbed: art(12, tick),
-  me: art(
-    16,
-    `<circle r="16" fill="${navy}" fill-opacity="0.2"/><circle r="7" fill="#1565d8" stroke="${white}" stroke-width="2.5"/>`,
-  ),
-  pin: art(
-    14,
-    `<circle r="9" fill="${white}" fill-opacity="0.8" stroke="${colours.darkRed}" stroke-width="3"/>
-    <path d="M0 -14v9M0 14v-9M-14 0h9M14 0h-9" stroke="${colours.darkRed}" stroke-width="2.5"/>`,
-  ),
-  unclimbed_selected: art(20, `${halo}<g transform="translate(0 -1.5) scale(1.1)">${summit}</g>`),
-  climbed_selected: art(20, `${halo}<g transform="scale(1.15)">${tick}</g>`),
+  start: [
+    filled('M-5 -9h10a4 4 0 0 1 4 4v10a4 4 0 0 1 -4 4h-10a4 4 0 0 1 -4 -4v-10a4 4 0 0 1 4 -4Z', navy, edge(white, 1.5)),
+    filled('M-3 5V-4.5L4 -2L-3 0.5', white, edge(white, 1.4)),
+  ],
+  me_around: [
+    filled(circle(26), BLUE, { fillOpacity: 0.25, ...edge(white, 6) }),
+    filled(circle(26), 'none', edge(BLUE, 3.5)),
+  ],
+  climbed: tick,
+  unclimbed: summit,
+  pin: [
+    filled(circle(9), white, { fillOpacity: 0.8, ...edge(darkRed, 3) }),
+    filled('M0 -12.5v7M0 12.5v-7M-12.5 0h7M12.5 0h-7', 'none', edge(darkRed, 2.5)),
+  ],
+  climbed_selected: [halo, ...enlarged(tick, 'scale(1.15)')],
+  unclimbed_selected: [halo, ...enlarged(summit, 'translate(0 -1.5) scale(1.1)')],
+  me: [filled(circle(13), BLUE, { fillOpacity: 0.2 }), filled(circle(7), BLUE, edge(white, 2.5))],
 };
+
+const attributes = (path) =>
+  Object.entries(path).map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`);
+
+export function markerSvg(art) {
+  const [radius, size] = [MARKER_RADII[art], 2 * MARKER_RADII[art]];
+  const paths = MARKER_ART[art].map((path) => `<path ${attributes(path).join(' ')}/>`).join('');
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${-radius} ${-radius} ${size} ${size}">${paths}</svg>`;
+}

@@ -2,52 +2,86 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byDistance } from '../../rules/distance.js';
-import { useClimbed } from '../../state/diary_hooks';
-import { useFix } from '../../state/position_hooks';
+import { isPeak } from '../../rules/map/origin.js';
+import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
 import { EmptyCard } from '../cards/empty_card';
 import { NoticeCard } from '../cards/notice_card';
 import { PeakRow } from '../cards/peak_row';
-import { SummitOfferCard } from '../cards/summit_offer_card';
+import { SummitApproachCard } from '../cards/summit_approach_card';
+import { useIsPainted } from '../hooks/after_paint';
 import { SheetScroll } from '../sheets/sheet';
 import { LocationNotice } from './location_notice';
 import { useHeldStill } from './use_held_still';
+import { WhileInView } from './while_in_view';
 
-/** A `pin` that is a peak has an id; a dropped one has only a position. */
-export function NearList({ peaks, status, pin, onChoose, onRemovePin }) {
-  const { t, fullName } = useWording();
-  const climbed = useClimbed();
-  const [fix, touchHandlers] = useHeldStill(useFix());
-  const origin = pin ?? fix;
-  const others = peaks.filter((peak) => peak !== pin);
+const ROWS_IN_VIEW = 6;
+
+function OriginNotice({ origin }) {
+  const { t, fullName, localText } = useWording();
+  const map = useMap();
+  const hasFix = useMapState(({ fix }) => Boolean(fix));
+  const place = isPeak(origin) ? fullName(origin) : localText(origin, 'name');
+  return (
+    <NoticeCard
+      testID="pin-notice"
+      icon={faLocationDot}
+      text={place ? t('map.from_place', { place }) : t('map.from_pin')}
+      action={{
+        label: t(hasFix ? 'map.back_to_me' : 'map.clear_origin'),
+        onPress: map.removeOrigin,
+        testID: 'back-to-me',
+      }}
+    />
+  );
+}
+
+/** The summary has a card of its own, and Android serves one compass watch at a time. */
+function Approach() {
+  return useMapState(({ selected }) => !selected) && <SummitApproachCard compact />;
+}
+
+export function NearList() {
+  const { t } = useWording();
+  const map = useMap();
+  const [peaks, status, origin, climbed] = useMapState((state) => [
+    state.peaks,
+    state.status,
+    state.origin,
+    state.climbed,
+  ]);
+  const [fix, touchHandlers] = useHeldStill(useMapState((state) => state.fix));
+  const from = origin ?? fix;
+  const others = peaks.filter((peak) => peak !== origin);
+  const rows = from ? byDistance(others, from) : others;
+  const rowCount = useIsPainted() ? rows.length : ROWS_IN_VIEW;
   const scroller = useRef(null);
-  useEffect(() => void scroller.current.scrollTo({ y: 0, animated: false }), [pin, status]);
+  useEffect(() => void scroller.current.scrollTo({ y: 0, animated: false }), [origin, status]);
 
   return (
     <SheetScroll ref={scroller} testID="near-list" {...touchHandlers}>
       <View style={styles.notices}>
-        {pin ? (
-          <NoticeCard
-            testID="pin-notice"
-            icon={faLocationDot}
-            text={pin.id ? t('map.from_peak', { peak: fullName(pin) }) : t('map.from_pin')}
-            action={{ label: t('map.back_to_me'), onPress: onRemovePin, testID: 'back-to-me' }}
+        {origin && <OriginNotice origin={origin} />}
+        <WhileInView>
+          {!origin && <LocationNotice />}
+          <Approach />
+        </WhileInView>
+        {rows.length === 0 && (
+          <EmptyCard
+            text={t(peaks.length === 0 ? `map.no_${status}` : `map.no_other_${status}`)}
+            action={{ label: t('map.show_all'), onPress: () => map.filter(null), testID: 'near-show-all' }}
           />
-        ) : (
-          <LocationNotice />
         )}
-        <SummitOfferCard />
-        {peaks.length === 0 && <EmptyCard text={t(`map.no_${status}`)} />}
         <View />
       </View>
-      {(origin ? byDistance(others, origin) : others).map((peak) => (
+      {rows.slice(0, rowCount).map((peak) => (
         <PeakRow
           key={peak.id}
           testID={`near-row-${peak.id}`}
           peak={peak}
           climbed={climbed.has(peak.id)}
-          origin={origin}
-          onChoose={onChoose}
+          origin={from}
+          onChoose={map.select}
         />
       ))}
     </SheetScroll>

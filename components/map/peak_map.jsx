@@ -1,90 +1,77 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { keepOnBundledMap } from '../../rules/map/camera.js';
-import { useClimbed } from '../../state/diary_hooks';
+import { hasGoogleMaps } from '../../device/google_maps';
+import { screenPoint } from '../../rules/map/camera.js';
+import { controlBoxes, footBoxes, mapSize } from '../../rules/map/layout.js';
+import { isPeak } from '../../rules/map/origin.js';
+import { sceneOf } from '../../rules/map/scene.js';
+import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
-import { AppText } from '../controls/app_text';
-import { useIsPainted } from '../hooks/after_paint';
+import { allowsDoubleTap, shieldLastTap } from '../controls/tap_shield';
 import { colours } from '../theme';
 import BundledMap from './bundled_map';
 import { GoogleMap } from './google_map';
-import { labelsOf, markersOf } from './scene';
+import { MapFoot } from './map_foot';
 
 const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false, bounces: false, contentInsetAdjustmentBehavior: 'never' };
 
-const ignore = () => {};
-const NO_BOXES = [];
+/** The system may kill a web view's process. Expo would reload the dead view, with the props that it first had. */
+function BundledMapHost(props) {
+  const [generation, setGeneration] = useState(0);
+  const replace = () => setGeneration(generation + 1);
+  const dom = { ...WEB_VIEW, onRenderProcessGone: replace, onContentProcessDidTerminate: replace };
+  return <BundledMap key={generation} dom={dom} {...props} />;
+}
 
-/**
- * The map, drawn by either renderer. It goes to the camera `goal` whenever `goal.serial` changes, and reports where
- * it comes to rest. Names keep out of the `covered` boxes. Without `onTap` it is a still picture.
- */
-export function PeakMap({ renderer, size, covered = NO_BOXES, goal, peaks, selectedId, me, pin, ...handlers }) {
-  const { onRest = ignore, onTap, onHold = ignore } = handlers;
+const subjectOf = ({ camera, peaks, climbed, selected, origin, fix, renderer }) => ({
+  camera,
+  peaks,
+  climbed,
+  fix,
+  highlighted: selected ?? (isPeak(origin) && peaks.includes(origin) ? origin : null),
+  pin: isPeak(origin) && peaks.includes(origin) ? null : origin,
+  withGeography: renderer === 'bundled',
+});
+
+/** Draws the store's camera and scene with either renderer. Its `children` lie over it. */
+export function PeakMap({ children }) {
   const wording = useWording();
-  const climbed = useClimbed();
-  const [rested, setRested] = useState(null);
-  const isBundled = renderer === 'bundled';
-  // Once a goal is reached the map's own place counts, so the other renderer would open on the same view.
-  const wanted = rested?.serial === goal.serial ? rested : goal;
-  const view = useMemo(
-    () => (isBundled ? { ...wanted, ...keepOnBundledMap(wanted, size) } : wanted),
-    [isBundled, wanted, size],
-  );
-  const camera = rested ?? view;
+  const map = useMap();
+  const subject = useMapState(subjectOf);
+  const size = useMapState(({ frame, stop }) => mapSize(frame, stop));
+  const [frame, renderer, hasNote] = useMapState((state) => [state.frame, state.renderer, state.showsTrailsNote]);
+  const controls = controlBoxes(frame, size, { buttonCount: hasGoogleMaps() ? 3 : 2, hasNote });
+  const scene = sceneOf({ ...subject, size, covered: [...controls, ...footBoxes(size, renderer)] }, wording);
+  const Renderer = renderer === 'google' ? GoogleMap : BundledMapHost;
 
-  const markers = useMemo(
-    () => markersOf({ peaks, climbed, selectedId, me, pin }, wording),
-    [peaks, climbed, selectedId, me, pin, wording],
-  );
-  // The markers get the first frame.
-  const withNames = useIsPainted();
-  const labels = useMemo(
-    () => (withNames ? labelsOf({ markers, selectedId, camera, size, covered, withTowns: isBundled }, wording) : []),
-    [withNames, markers, selectedId, camera, size, covered, isBundled, wording],
-  );
-
-  const shared = {
-    view,
-    size,
-    markers,
-    labels,
-    name: wording.t('map.name'),
-    interactive: Boolean(onTap),
-    onTap: onTap ?? ignore,
-    onHold,
-    onRest(next) {
-      setRested({ ...next, serial: goal.serial });
-      onRest(next);
-    },
-  };
+  function tap(place) {
+    map.tap(place, scene);
+    // If the sheet is rising over the spot, the second half of a double tap would land on one of its buttons.
+    if (screenPoint(place, subject.camera, size).y > mapSize(frame, map.store.getState().stop).height) shieldLastTap();
+  }
 
   return (
-    <View style={styles.map}>
-      {isBundled ? (
-        <>
-          <BundledMap {...shared} labelZoom={camera.zoom} language={wording.language} dom={WEB_VIEW} />
-          <AppText kind="tiny" colour="muted" numberOfLines={1} style={styles.credit}>
-            {wording.t('map.credit')}
-          </AppText>
-        </>
-      ) : (
-        <GoogleMap {...shared} camera={camera} />
-      )}
+    <View style={[styles.map, size]}>
+      <View style={styles.surface} {...allowsDoubleTap}>
+        <Renderer
+          camera={subject.camera}
+          size={size}
+          scene={scene}
+          label={wording.t('map.name')}
+          language={wording.language}
+          onRest={map.rest}
+          onTouch={map.touch}
+          onTap={tap}
+          onHold={map.hold}
+        />
+      </View>
+      <MapFoot camera={subject.camera} renderer={renderer} />
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, overflow: 'hidden', backgroundColor: colours.land },
-  credit: {
-    position: 'absolute',
-    right: 10,
-    bottom: 2,
-    paddingHorizontal: 4,
-    borderRadius: 4,
-    fontSize: 10,
-    backgroundColor: 'rgba(255, 255, 255, 0.85)',
-    pointerEvents: 'none',
-  },
+  map: { overflow: 'hidden', backgroundColor: colours.land },
+  surface: { flex: 1 },
 });

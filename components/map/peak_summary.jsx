@@ -1,37 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useClimbed } from '../../state/diary_hooks';
-import { useFix, useFixIsLive } from '../../state/position_hooks';
+import { useMap, useMapState } from '../../state/map_hooks';
+import { useApproachedPeak, useFixIsLive } from '../../state/position_hooks';
 import { useWording } from '../../state/use_wording';
+import { AccessCaution } from '../cards/access_caution';
 import { ClimbedMark } from '../cards/climbed_mark';
 import { DifficultyBadge } from '../cards/difficulty_badge';
-import { NoticeCard } from '../cards/notice_card';
+import { UsualStartCard } from '../cards/start_card';
+import { SummitApproachCard } from '../cards/summit_approach_card';
+import { AppText } from '../controls/app_text';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { LogButton } from '../controls/log_button';
-import { AppText } from '../controls/app_text';
 import { SheetScroll } from '../sheets/sheet';
+import { WhileInView } from './while_in_view';
 
-export function PeakSummary({ peak, pin, onMeasureFrom }) {
-  const { t, localText, metres, distanceAndPoint } = useWording();
-  const navigation = useNavigation();
-  const fix = useFix();
+function Distance({ peak }) {
+  const { t, localText, distanceAndPoint } = useWording();
+  const [origin, fix] = useMapState((state) => [state.origin === peak ? null : state.origin, state.fix]);
   const isLive = useFixIsLive();
-  const origin = pin && pin !== peak ? pin : fix;
-  const from = origin !== fix ? (pin.id ? 'peak' : 'pin') : isLive ? 'you' : 'last_fix';
-  const caution = localText(peak, 'access');
+  if (!origin && !fix) return null;
+  const from = origin ? (origin.id ? 'place' : 'pin') : isLive ? 'you' : 'last_fix';
+  const way = distanceAndPoint(origin ?? fix, peak);
+  const place = origin && localText(origin, 'name');
+  return <AppText kind="small">{t(`map.${way.point ? 'way_from' : 'beside'}_${from}`, { ...way, place })}</AppText>;
+}
+
+export function PeakSummary({ peak }) {
+  const { t, metres } = useWording();
+  const navigation = useNavigation();
+  const map = useMap();
+  const isClimbed = useMapState(({ climbed }) => climbed.has(peak.id));
+  // The approach then comes first, and holds the access caution.
+  const isApproached = useApproachedPeak() === peak;
+  const approach = (
+    <WhileInView>
+      <SummitApproachCard compact />
+    </WhileInView>
+  );
 
   return (
     <SheetScroll testID="peak-summary" contentStyle={styles.summary}>
+      {isApproached && approach}
       <View style={styles.facts}>
         <AppText kind="strong">{metres(peak.elevation_m)}</AppText>
         <DifficultyBadge difficulty={peak.difficulty} />
-        {useClimbed().has(peak.id) && <ClimbedMark />}
-        {origin && (
-          <AppText kind="small">
-            {t(`map.way_from_${from}`, { ...distanceAndPoint(origin, peak), peak: localText(origin, 'name') })}
-          </AppText>
-        )}
+        {isClimbed && <ClimbedMark />}
+        <Distance peak={peak} />
       </View>
       <ButtonRow>
         <LogButton peakId={peak.id} />
@@ -41,9 +56,11 @@ export function PeakSummary({ peak, pin, onMeasureFrom }) {
           label={t('map.details')}
           onPress={() => navigation.navigate('Peak', { id: peak.id })}
         />
-        <Button testID="peaks-near" kind="outline" label={t('map.peaks_near')} onPress={() => onMeasureFrom(peak)} />
+        <Button testID="peaks-near" kind="outline" label={t('map.peaks_near')} onPress={() => map.measureFrom(peak)} />
       </ButtonRow>
-      {caution && <NoticeCard tone="caution" text={caution} />}
+      {!isApproached && <AccessCaution testID="summary-caution" peak={peak} />}
+      <UsualStartCard peak={peak} />
+      {!isApproached && approach}
     </SheetScroll>
   );
 }

@@ -5,12 +5,10 @@ export const RELIEF_CORNERS = [
   { lat: 48.5, lon: 18 },
   { lat: 36.5, lon: 33 },
 ];
-export const BULGARIA_CORNERS = [
-  { lat: 44.22, lon: 22.35 },
-  { lat: 41.23, lon: 28.62 },
-];
-export const BUNDLED_MAX_ZOOM = 13;
-const PEAK_ZOOM = 11;
+/** Any closer, and the 150 m by which a summit's position can be out would fill the view. */
+export const BUNDLED_MAX_ZOOM = 15;
+
+const EQUATOR_M = 40030174;
 
 const { PI } = Math;
 const worldWidth = (zoom) => 256 * 2 ** zoom;
@@ -23,7 +21,7 @@ export function project({ lat, lon }, zoom) {
   };
 }
 
-function unproject({ x, y }, zoom) {
+export function unproject({ x, y }, zoom) {
   return {
     lat: (Math.atan(Math.sinh((0.5 - y / worldWidth(zoom)) * 2 * PI)) * 180) / PI,
     lon: (x / worldWidth(zoom) - 0.5) * 360,
@@ -31,9 +29,21 @@ function unproject({ x, y }, zoom) {
 }
 
 export function screenPoint(place, camera, { width, height }) {
-  const [point, centre] = [place, camera].map((spot) => project(spot, camera.zoom));
+  const [point, centre] = [project(place, camera.zoom), project(camera, camera.zoom)];
   return { x: point.x - centre.x + width / 2, y: point.y - centre.y + height / 2 };
 }
+
+/** How far apart two places are drawn. */
+export function pointsBetween(one, other, zoom) {
+  const [from, to] = [project(one, zoom), project(other, zoom)];
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export const metresPerPoint = ({ lat }, zoom) => (EQUATOR_M * Math.cos((lat * PI) / 180)) / worldWidth(zoom);
+
+/** Renderers round a camera to whole pixels. */
+export const isSameView = (one, other) =>
+  Math.abs(one.zoom - other.zoom) < 0.002 && pointsBetween(one, other, one.zoom) < 2;
 
 function boxAround(places, zoom) {
   const points = places.map((place) => project(place, zoom));
@@ -41,15 +51,21 @@ function boxAround(places, zoom) {
   return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
 }
 
-/** The closest camera that shows every place inside the margins. */
-export function fitCamera(places, { width, height }, { top, right, bottom, left }) {
+/** The closest camera, up to `maxZoom`, that shows every place inside the margins. */
+export function fitCamera(places, { width, height }, { top, right, bottom, left }, maxZoom) {
   const box = boxAround(places, 0);
   const across = Math.max(1, width - left - right) / (box.right - box.left);
   const down = Math.max(1, height - top - bottom) / (box.bottom - box.top);
-  const scale = Math.min(across, down, 2 ** PEAK_ZOOM);
+  const scale = Math.min(across, down, 2 ** maxZoom);
   const x = (box.left + box.right + (right - left) / scale) / 2;
   const y = (box.top + box.bottom + (bottom - top) / scale) / 2;
   return { ...unproject({ x, y }, 0), zoom: Math.log2(scale) };
+}
+
+/** One step closer, with `place` staying where it is on the screen. */
+export function zoomInAt(place, camera) {
+  const [point, centre] = [project(place, 0), project(camera, 0)];
+  return { ...unproject({ x: (point.x + centre.x) / 2, y: (point.y + centre.y) / 2 }, 0), zoom: camera.zoom + 1 };
 }
 
 /** The widest zoom at which the bundled map still fills the view. */

@@ -1,14 +1,14 @@
 import L from 'leaflet';
-import { BUNDLED_MAX_ZOOM, bundledMinZoom } from '../../../rules/map/camera.js';
-import { addBaseLayers, toLatLng } from './base_layers.js';
+import { BUNDLED_MAX_ZOOM, bundledMinZoom, isSameView } from '../../../rules/map/camera.js';
+import { addBaseLayers, toLatLng, toPlace } from './base_layers.js';
 import { watchGestures } from './gestures.js';
-import { labelLayers, markerLayers } from './symbols.js';
+import { sceneLayers } from './scene_layers.js';
 
 /** Puts Leaflet in `container`, and returns the few things that React needs to tell it. */
-export function createLeafletMap(container, { view, interactive, onRest, onTap, onHold }) {
+export function createLeafletMap(container, firstCamera, report) {
   const map = L.map(container, {
-    center: toLatLng(view),
-    zoom: view.zoom,
+    center: toLatLng(firstCamera),
+    zoom: firstCamera.zoom,
     zoomSnap: 0,
     wheelPxPerZoomLevel: 40,
     maxZoom: BUNDLED_MAX_ZOOM,
@@ -21,22 +21,18 @@ export function createLeafletMap(container, { view, interactive, onRest, onTap, 
     trackResize: false,
     boxZoom: false,
     tapHold: false,
-    dragging: interactive,
-    touchZoom: interactive,
-    scrollWheelZoom: interactive,
-    doubleClickZoom: interactive,
-    keyboard: interactive,
+    doubleClickZoom: false,
   });
   addBaseLayers(map);
-  if (interactive) watchGestures(map, { onTap, onHold });
-  const showMarkers = markerLayers(map, { interactive, onTap });
-  const showLabels = labelLayers(map);
+  watchGestures(map, report);
+  const draw = sceneLayers(map, (marker) => report('onTap', { lat: marker.lat, lon: marker.lon }));
 
-  // Names are placed for one zoom, and at any other they could overlap.
-  let labelZoom = view.zoom;
-  let zooming = false;
-  let nextView = null;
-  const revealNames = () => (map.getPane('names').hidden = zooming || Math.abs(map.getZoom() - labelZoom) > 0.001);
+  let serial = firstCamera.serial;
+  // Where the map was sent, until the hiker takes it over.
+  let goal = null;
+  let isZooming = false;
+  let isCorrecting = false;
+  const here = () => ({ ...toPlace(map.getCenter()), zoom: map.getZoom() });
 
   function measure() {
     const size = { width: container.clientWidth, height: container.clientHeight };
@@ -45,40 +41,44 @@ export function createLeafletMap(container, { view, interactive, onRest, onTap, 
     map.setMinZoom(bundledMinZoom(size));
   }
 
-  function goTo(camera) {
-    // Leaflet drops a move that is asked for during a zoom.
-    nextView = zooming ? camera : null;
-    if (zooming) return;
-    measure();
-    map.setView(toLatLng(camera), camera.zoom);
+  // Leaflet drops a move that is asked for during a zoom, and a resize throws a running one off its course.
+  function rest() {
+    if (isZooming || isCorrecting) return;
+    if (goal && !isSameView(here(), goal)) {
+      isCorrecting = true;
+      map.setView(toLatLng(goal), goal.zoom, { animate: false });
+      isCorrecting = false;
+    }
+    report('onRest', { ...here(), serial });
   }
 
-  map.on('zoomstart zoomend', ({ type }) => {
-    zooming = type === 'zoomstart';
-    revealNames();
-  });
-  map.on('moveend', () => {
-    if (nextView && !zooming) return goTo(nextView);
-    const { lat, lng } = map.getCenter();
-    onRest({ lat, lon: lng, zoom: map.getZoom() });
-  });
+  const handOver = () => (goal = null);
+  for (const type of ['pointerdown', 'wheel', 'keydown', 'focusin']) {
+    container.addEventListener(type, handOver, { capture: true, passive: true });
+  }
+  map.on({ drag: handOver, moveend: rest, 'zoomstart zoomend': ({ type }) => (isZooming = type === 'zoomstart') });
 
   const resizes = new ResizeObserver(measure);
   resizes.observe(container);
 
   return {
-    goTo,
-    showMarkers,
-    showLabels(labels, zoom) {
-      labelZoom = zoom;
-      showLabels(labels);
-      revealNames();
+    draw,
+
+    goTo(camera) {
+      measure();
+      goal = camera;
+      serial = camera.serial;
+      // Leaflet animates any difference in zoom, however small, as a zoom.
+      const zoom = Math.abs(camera.zoom - map.getZoom()) < 0.001 ? map.getZoom() : camera.zoom;
+      if (!isZooming) map.setView(toLatLng(camera), zoom);
     },
+
     remove() {
       resizes.disconnect();
-      // Leaflet's timer for the end of a zoom outlives the map, and would then throw.
-      map._animatingZoom = false;
-      map.remove();
+      map.off('moveend', rest);
+      // Leaflet's timer for the end of a zoom would outlive the map, and throw.
+      if (isZooming) map.once('moveend', () => setTimeout(() => map.remove()));
+      else map.remove();
     },
   };
 }

@@ -11,6 +11,7 @@
 
 .bundled-map .leaflet-names-pane {
   z-index: 550;
+  pointer-events: none;
 }
 
 .map-marker svg {
@@ -18,10 +19,12 @@
   pointer-events: none;
 }
 
+.map-label,
 .map-label span {
   position: absolute;
-  font: 12px/15px var(--regular);
-  color: var(--muted);
+}
+
+.map-label span {
   white-space: pre;
   text-shadow:
     1px 0 1px white,
@@ -30,20 +33,11 @@
     0 -1px 1px white;
 }
 
-.map-peak span {
-  font-family: var(--bold);
-  color: var(--ink);
-}
-
-.map-country span {
-  font-style: italic;
-}
-
-.map-town::before {
+.map-dot::before {
   content: '';
   position: absolute;
   inset: -3px;
-  border: 1.5px solid var(--muted);
+  border: 1.5px solid;
   border-radius: 50%;
   background: white;
 }

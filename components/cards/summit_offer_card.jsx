@@ -1,1 +1,0 @@
-export { SummitApproachCard as SummitOfferCard } from './summit_approach_card';

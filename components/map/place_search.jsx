@@ -1,0 +1,87 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { PEAKS } from '../../rules/catalogue.js';
+import { byDistance, distanceKm } from '../../rules/distance.js';
+import { searchPlaces } from '../../rules/map/places.js';
+import { closeOverlays, openSheet } from '../../state/overlays';
+import { useWording } from '../../state/use_wording';
+import { EmptyCard } from '../cards/empty_card';
+import { AppText } from '../controls/app_text';
+import { Icon } from '../controls/icon';
+import { SearchBox } from '../controls/search_box';
+import { Tappable } from '../controls/tappable';
+import { Sheet } from '../sheets/sheet';
+import { colours, GUTTER } from '../theme';
+
+/** The nearest peak tells apart two villages of one name. */
+function PlaceRow({ place, onChoose }) {
+  const { t, localText, fullName, km } = useWording();
+  const [peak] = byDistance(PEAKS, place);
+  return (
+    <Tappable testID="place-row" onPress={() => onChoose(place)} style={styles.row}>
+      <AppText kind="name" maxScale={1.6}>
+        {localText(place, 'name')}
+      </AppText>
+      <AppText kind="small" colour="muted">
+        {t('map.place_nearest', { distance: km(distanceKm(place, peak)), peak: fullName(peak) })}
+      </AppText>
+    </Tappable>
+  );
+}
+
+function PlaceSearch({ onChoose }) {
+  const { t } = useWording();
+  const [query, setQuery] = useState('');
+  const places = searchPlaces(query);
+  function choose(place) {
+    closeOverlays();
+    onChoose(place);
+  }
+
+  return (
+    <Sheet tall title={t('map.find_place')} onClose={closeOverlays}>
+      <View style={styles.search}>
+        <SearchBox
+          testID="place-search"
+          label={t('map.place_search')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => query.trim() && places[0] && choose(places[0])}
+        />
+      </View>
+      <FlatList
+        // A new search starts at the top of its results.
+        key={query}
+        data={places}
+        initialNumToRender={12}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<EmptyCard text={t('map.no_place')} />}
+        renderItem={({ item }) => <PlaceRow place={item} onChoose={choose} />}
+      />
+    </Sheet>
+  );
+}
+
+/** Opens a search of the towns, villages and huts. It is also the way to an origin for those who can't hold the map. */
+export function NearPlaceButton({ onChoose }) {
+  const { t } = useWording();
+  const open = () => openSheet('content', { Content: PlaceSearch, onChoose });
+  return (
+    <Tappable testID="near-place" aria-label={t('map.find_place')} onPress={open} style={styles.button}>
+      <Icon shape={faMagnifyingGlass} size={20} colour="navy" />
+      <AppText kind="tinyStrong" colour="navy" maxScale={1.15}>
+        {t('map.find_place')}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: 4 },
+  search: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 10 },
+  list: { paddingHorizontal: GUTTER },
+  row: { paddingVertical: 7, borderTopWidth: 1, borderColor: colours.rule },
+});

@@ -1,0 +1,86 @@
+import { project, unproject } from './camera.js';
+import { peakWithinWalk } from './framing.js';
+import { placeLabels } from './labels.js';
+import { MARKER_RADII, markersOf, stacked } from './markers.js';
+import { COUNTRY_NAMES } from './outline.js';
+import { PLACES, startPlacesOf } from './places.js';
+import { ringsRound } from './scale.js';
+
+const [CAPITAL] = PLACES;
+const LARGE_TOWN = 60000;
+// Further out, a small place's name would only crowd out the view of the peaks.
+const EVERY_TOWN_ZOOM = 7.8;
+const VILLAGES_ZOOM = 9;
+const TOWN_RADIUS = 4;
+// Where on a ring its distance may be written, in degrees from north.
+const RING_NAME_ANGLES = [300, 60, 240, 120, 0, 270, 90, 180];
+
+function isWorthNaming({ population }, zoom) {
+  return population ? population >= LARGE_TOWN || zoom >= EVERY_TOWN_ZOOM : zoom >= VILLAGES_ZOOM;
+}
+
+function ringNames(ring, zoom, wording) {
+  const { x, y } = project(ring, zoom);
+  return RING_NAME_ANGLES.map((degrees) => (degrees * Math.PI) / 180).map((angle) => ({
+    id: `ring-${ring.metres}`,
+    ...unproject({ x: x + ring.radius * Math.sin(angle), y: y - ring.radius * Math.cos(angle) }, zoom),
+    kind: 'ring',
+    text: roundDistance(ring.metres, wording),
+    radius: 0,
+  }));
+}
+
+export const roundDistance = (metres, wording) =>
+  metres < 1000 ? wording.metres(metres) : wording.t('units.km', { value: metres / 1000 });
+
+/** The places that want a name, in the order in which they get to choose its spot. */
+function candidates({ camera, withGeography }, { markers, rings, foremost }, wording) {
+  const named = (kind, radius) => (place) => ({
+    id: place.id ?? place.name_en,
+    lat: place.lat,
+    lon: place.lon,
+    kind,
+    text: wording.localText(place, 'name'),
+    radius,
+    isEssential: place === CAPITAL,
+  });
+  const symbols = markers.map(({ art, label, ...marker }) => ({
+    ...marker,
+    radius: MARKER_RADII[art],
+    isMarker: true,
+    isEssential: marker.id === foremost?.id,
+  }));
+  const isUnmarked = (place) => !markers.some(({ id }) => id === place.id);
+  const towns = withGeography ? PLACES.filter((place) => isWorthNaming(place, camera.zoom) && isUnmarked(place)) : [];
+  const all = [
+    ...symbols,
+    ...rings.flatMap((ring) => ringNames(ring, camera.zoom, wording)),
+    ...towns.map(named('town', TOWN_RADIUS)),
+    ...(withGeography ? COUNTRY_NAMES.map(named('country', 0)) : []),
+  ];
+  const rank = ({ isEssential, peakIds }) => (isEssential ? 2 : Number(Boolean(peakIds?.includes(foremost?.id))));
+  return all.sort((a, b) => rank(b) - rank(a));
+}
+
+/**
+ * Everything that is drawn over the ground, as plain data that any renderer can draw: `markers` (lowest first),
+ * `names` and `rings` for this `zoom`, and `lines`, each `{ id, style, from, to }`.
+ *
+ * `subject` is `{ camera, size, covered, peaks, climbed, highlighted, fix, pin, withGeography }`. Names keep out of
+ * the `covered` boxes. Google's map names its own towns, so it goes without geography.
+ */
+export function sceneOf(subject, wording) {
+  const { camera, size, covered, peaks, highlighted, fix } = subject;
+  const markers = markersOf(subject, wording);
+  const walkedOn = peakWithinWalk(fix);
+  const foremost = highlighted ?? peaks.find((peak) => peak === walkedOn);
+  const rings = foremost ? ringsRound(foremost, camera.zoom) : [];
+  const lines = (highlighted ? startPlacesOf(highlighted) : []).map(({ id, lat, lon }) => ({
+    id: `${id}-${highlighted.id}`,
+    style: 'beeline',
+    from: { lat, lon },
+    to: { lat: highlighted.lat, lon: highlighted.lon },
+  }));
+  const names = placeLabels(candidates(subject, { markers, rings, foremost }, wording), camera, size, covered);
+  return { zoom: camera.zoom, markers: stacked(markers), names, rings, lines };
+}

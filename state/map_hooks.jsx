@@ -1,0 +1,47 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { hasGoogleMaps } from '../device/google_maps';
+import { useClimbed } from './diary_hooks';
+import { createMapStore } from './map_store.js';
+import { showToast } from './overlays';
+import { position, useLaunch } from './services';
+import { changeSetting, useSettings } from './settings';
+import { createWording } from './core/wording.js';
+
+// Until they have been measured.
+const USUAL_HEIGHTS = { chipsHeight: 44, headerHeight: 64 };
+
+const MapContext = createContext(null);
+
+const openMap = (screen, climbed) =>
+  createMapStore({
+    frame: { ...USUAL_HEIGHTS, ...screen },
+    climbed,
+    position,
+    settings: { read: useSettings.getState, change: changeSetting },
+    canUseGoogle: () => hasGoogleMaps() && useLaunch.getState().online,
+    announce: (key) => showToast(createWording(useSettings.getState().language).t(key)),
+  });
+
+/** Holds the map's store, and feeds it only while the map is in view, so that a hidden map does no work. */
+export function MapProvider({ width, height, statusBar, children }) {
+  const climbed = useClimbed();
+  const isFocused = useIsFocused();
+  const [map] = useState(() => openMap({ width, height, statusBar }, climbed));
+
+  useFocusEffect(map.show);
+  useLayoutEffect(() => map.measure({ width, height, statusBar }), [map, width, height, statusBar]);
+  useEffect(() => {
+    if (isFocused) map.setClimbed(climbed);
+  }, [map, isFocused, climbed]);
+
+  return <MapContext value={map}>{children}</MapContext>;
+}
+
+/** The map's actions. */
+export const useMap = () => useContext(MapContext);
+
+/** A part of the map's state. An object or an array counts as changed only when one of its members has. */
+export const useMapState = (select) => useStore(useMap().store, useShallow(select));
