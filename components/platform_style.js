@@ -5,3 +5,6 @@ export const scalable = (points) => points;
 export const capped = (fontSize) => fontSize;
 
 export const CLIP = 'hidden';
+
+/** A phone's text box grows with its lines unasked. */
+export const FITS_ITS_TEXT = {};

@@ -6,3 +6,5 @@ export const capped = (fontSize, maxScale) => `min(${fontSize}, ${parseFloat(fon
 
 /** A browser scrolls a "hidden" box to reach a focused field, which would leave a sliding sheet out of place. */
 export const CLIP = 'clip';
+
+export const FITS_ITS_TEXT = { fieldSizing: 'content' };

@@ -9,6 +9,12 @@ export const editDraftName = (climbId) => `climb-${climbId}`;
 /** A peak has a second draft, named after its `day`, only when a summit is logged while an older one waits. */
 export const peakDraftName = (peakId, day) => (day ? `peak-${peakId}@${day}` : `peak-${peakId}`);
 
+/** What an edit applies to: the stored row or, if that was deleted meanwhile, the row that the edit began from. */
+export const editedRow = (row, base) => (row && !row.deleted ? row : (base ?? row));
+
+/** A draft from before dates had a precision holds a day. */
+export const changesIn = (draft) => ({ ...draft?.changes, ...(draft?.changes.climbed_on && dateOf(draft.changes)) });
+
 /** Those of `changes` that say something other than `climb` does. */
 export function changesTo(climb, { peak_id, notes, ...date }) {
   return {
@@ -21,8 +27,8 @@ export function changesTo(climb, { peak_id, notes, ...date }) {
 /** An app that is killed just after a save leaves a draft behind, with nothing left to say. */
 function isWaiting({ draft, peakId, climbId }, rows) {
   if (peakId) return !rows.has(draft.id);
-  const row = rows.get(climbId);
-  if (!row) return false;
+  if (!rows.has(climbId)) return false;
+  const row = editedRow(rows.get(climbId), draft.base);
   const settlesRival = row.rival_notes?.some(({ id }) => draft.dismissed?.includes(id));
   return settlesRival || Object.keys(changesTo(row, draft.changes)).length > 0;
 }

@@ -1,98 +1,119 @@
 import { useRef, useState } from 'react';
 import { newId } from '../device/ids';
-import { dayProblem, lastAllowedDay, notesLength, notesProblem } from '../rules/climb.js';
+import { dayProblem, lastAllowedDay, notesProblem } from '../rules/climb.js';
+import {
+  changeForm,
+  climbOf,
+  draftAfterUndo,
+  draftOf,
+  editForm,
+  editOf,
+  moveForm,
+  newForm,
+  rivalsOf,
+  settleRival,
+} from '../rules/climb_form.js';
+import { dateOf } from '../rules/date_entry.js';
 import { isRepeat } from '../rules/diary.js';
 import { useDiary, useSession } from './diary_hooks';
 import { useToday } from './use_today';
 
-export const peakDraftName = (peakId) => `peak-${peakId}`;
+const keepDraftOf = (diary, form) => diary.keepDraft(form.name, draftOf(form, diary.store.getState(), Date.now()));
 
-/** A form whose `climbed_on` is null follows today, also past midnight. */
-const blankForm = (climbed_on = null) => ({ id: newId(), peak_id: null, climbed_on, notes: '', restored: false });
+function undoStep(diary, before, after) {
+  const state = diary.store.getState();
+  const now = state.drafts.get(before.name);
+  diary.keepDraft(before.name, draftAfterUndo({ before, after, now }, state, Date.now()));
+}
 
-/** The form behind the climb sheet. Every change is kept as a draft: one per edited climb, or per peak for a new one. */
-export function useClimbEditor({ peakId, climbId }) {
-  const { diary, sync } = useSession();
+function write(diary, form) {
+  const state = diary.store.getState();
+  if (form.climbId) return diary.editClimb(editOf(form, state));
+  // Another tab may have saved the same draft, and a stored id is skipped.
+  return diary.addClimbs([{ ...climbOf(form, state), id: state.rows.has(form.id) ? newId() : form.id }]);
+}
+
+/** The form behind the climb sheet, whose rules are in `rules/climb_form.js`. Every change is kept as a draft. */
+export function useClimbEditor({ peakId, climbId, onSummit }) {
+  const { diary } = useSession();
+  const current = diary.store.getState;
   const today = useToday();
-  const climbs = useDiary((state) => state.climbs);
-  const [original] = useState(() => diary.store.getState().rows.get(climbId));
+  const rows = useDiary((state) => state.rows);
   const busy = useRef(false);
   const [failed, setFailed] = useState(false);
 
-  const draftName = (peak) => (original ? `climb-${climbId}` : peakDraftName(peak));
-  const draftFor = (peak) => diary.store.getState().drafts.get(draftName(peak));
-  const untouched = (peak_id) => (original ? { ...original, restored: false } : { ...blankForm(), peak_id });
+  const [form, setForm] = useState(() =>
+    climbId
+      ? editForm(current(), climbId)
+      : newForm(current(), { id: newId(), peakId, onSummit, date: dateOf({ climbed_on: today }) }),
+  );
+  const climb = climbOf(form, { rows });
+  const stored = rows.get(climbId);
+  const problems = {
+    day: dayProblem(climb.climbed_on, lastAllowedDay(today, stored)),
+    notes: notesProblem(climb.notes),
+  };
+  const repeats = useDiary(({ climbs }) => !problems.day && isRepeat(climbs, climb));
 
-  const [form, setForm] = useState(() => {
-    const draft = draftFor(peakId);
-    return { ...untouched(peakId), ...draft, restored: Boolean(draft) };
-  });
-
-  const climbIn = ({ id, peak_id, climbed_on, notes }) => ({ id, peak_id, climbed_on: climbed_on ?? today, notes });
-
-  function change(changes) {
-    const next = { ...form, ...changes };
-    const { id, ...draft } = climbIn(next);
-    const isWorthKeeping = next.notes.trim() !== (original?.notes ?? '');
-    diary.keepDraft(draftName(next.peak_id), isWorthKeeping ? draft : null);
+  function show(next) {
+    keepDraftOf(diary, next);
     setForm(next);
   }
 
+  /** Returns a function that puts the draft back as it was. */
+  function showUndoably(next) {
+    show(next);
+    return () => undoStep(diary, form, next);
+  }
+
+  const change = (changes) => show(changeForm(form, current(), changes));
+
   function choosePeak(peak_id) {
-    if (original || peak_id === form.peak_id) return change({ peak_id });
-    const waiting = draftFor(peak_id);
-    // Notes typed under the wrong peak move along, and join any that were left under the right one.
-    change({
-      peak_id,
-      climbed_on: form.climbed_on ?? waiting?.climbed_on ?? null,
-      notes: [waiting?.notes, form.notes].filter(Boolean).join('\n'),
-      restored: Boolean(waiting),
-    });
-    diary.keepDraft(draftName(form.peak_id), null);
+    if (climbId) return change({ peak_id });
+    if (peak_id === form.peakId) return;
+    show(moveForm(form, current(), { id: newId(), peakId: peak_id }));
+    // Second, so that a kill between the two writes leaves the notes twice rather than nowhere.
+    if (form.peakId) diary.keepDraft(form.name, form.found);
   }
 
   function discardDraft() {
-    diary.keepDraft(draftName(form.peak_id), null);
-    setForm(untouched(form.peak_id));
+    const blank = { ...form, found: null, touched: {} };
+    return showUndoably(climbId ? { ...blank, dismissed: [] } : blank);
   }
 
   /** Runs one write at a time. Calls `onDone` only once it is on disk; otherwise the form stays, and says so. */
-  async function commit(write, onDone) {
+  async function commit(task, onDone) {
     if (busy.current) return;
     busy.current = true;
-    try {
-      const result = await write();
-      await diary.keepDraft(draftName(form.peak_id), null);
-      setFailed(false);
-      onDone(result);
-      sync.run();
-    } catch {
-      setFailed(true);
-    }
+    const isWritten = await task().then(
+      () => true,
+      () => false,
+    );
     busy.current = false;
+    setFailed(!isWritten);
+    if (!isWritten) return;
+    diary.keepDraft(form.name, null);
+    onDone();
   }
-
-  const climb = climbIn(form);
-  const problems = {
-    day: dayProblem(climb.climbed_on, lastAllowedDay(today, original)),
-    notes: notesProblem(climb.notes),
-  };
 
   return {
     climb,
+    stored,
     today,
     problems,
     failed,
-    isEdit: Boolean(original),
-    restored: form.restored,
-    length: notesLength(climb.notes),
-    isRepeat: isRepeat(climbs, climb),
+    repeats,
+    isEdit: Boolean(climbId),
+    restored: Boolean(form.found),
+    isUnchanged: Boolean(climbId) && stored?.sync_state !== 'conflict' && !draftOf(form, { rows }),
+    rivals: rivalsOf(form, { rows }),
     canSave: !problems.day && !problems.notes,
     change,
     choosePeak,
     discardDraft,
-    save: (onSaved) => commit(() => diary.save(climb), onSaved),
-    remove: (onRemoved) => commit(() => diary.remove(climbId), onRemoved),
-    startAnother: () => setForm(blankForm(form.climbed_on)),
+    settleRival: (rival, choice) => showUndoably(settleRival(form, current(), rival, choice)),
+    save: (onSaved) => commit(() => write(diary, form), onSaved),
+    remove: (onRemoved) => commit(() => diary.removeClimbs([climbId]), onRemoved),
+    startAnother: () => setForm(newForm(current(), { id: newId(), date: dateOf(climb) })),
   };
 }

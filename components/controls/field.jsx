@@ -3,6 +3,8 @@ import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import { colours, surfaces, typeScale } from '../theme';
 import { AppText } from './app_text';
 
+export const TEXT_INSET = { paddingHorizontal: 12, paddingVertical: 10 };
+
 export function Problem({ children }) {
   // Only a browser speaks an alert by itself.
   useEffect(() => void AccessibilityInfo.announceForAccessibility(children), [children]);
@@ -52,5 +54,5 @@ const styles = StyleSheet.create({
   field: { gap: 4 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   label: { flex: 1 },
-  input: { ...surfaces.field, ...typeScale.body, color: colours.ink, paddingHorizontal: 12, paddingVertical: 10 },
+  input: { ...surfaces.field, ...typeScale.body, ...TEXT_INSET, color: colours.ink },
 });

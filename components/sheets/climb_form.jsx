@@ -1,70 +1,55 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { StyleSheet } from 'react-native';
 import { findPeak } from '../../rules/catalogue.js';
-import { NOTES_LIMIT } from '../../rules/climb.js';
-import { dayBefore } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
 import { NoticeCard } from '../cards/notice_card';
+import { RivalNotesCard } from '../cards/rival_notes_card';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
-import { ChipChoice } from '../controls/chip';
-import { DayPicker } from '../controls/day_picker';
-import { Field, Problem, TextBox } from '../controls/field';
+import { ClimbDateField, dateProblemKey } from '../controls/climb_date_field';
+import { Field, Problem } from '../controls/field';
+import { NotesField } from '../controls/notes_field';
 import { PickerButton } from '../controls/picker_button';
-import { AppText } from '../controls/app_text';
-import { sheetFooter, SheetScroll, useIsCramped } from './sheet';
+import { SheetFields, SheetFooter } from './sheet';
 
-function DayField({ editor: { climb, today, problems, change } }) {
+/** Save, with the reason why it is disabled or has failed. Neither scrolls out of view. */
+function Actions({ editor, onSave, onSaveAnother, onDelete }) {
   const { t } = useWording();
-  const shortcuts = [
-    { value: today, label: t('climb.today'), testID: 'climb-today' },
-    { value: dayBefore(today), label: t('climb.yesterday'), testID: 'climb-yesterday' },
-  ];
-  const choose = (climbed_on) => change({ climbed_on });
+  const { climb, problems, canSave } = editor;
   return (
-    <Field label={t('climb.date')} problem={problems.day && t(`problems.${problems.day}`)}>
-      <DayPicker testID="climb-date" label={t('climb.date')} value={climb.climbed_on} onChange={choose} />
-      <ChipChoice label={t('climb.date')} options={shortcuts} value={climb.climbed_on} onChoose={choose} />
-    </Field>
+    <SheetFooter>
+      {problems.day && <Problem>{t(dateProblemKey(problems.day, climb))}</Problem>}
+      {problems.notes && <Problem>{t(`problems.${problems.notes}`)}</Problem>}
+      {editor.failed && <Problem>{t('climb.failed')}</Problem>}
+      <ButtonRow>
+        <Button testID="climb-save" label={t('climb.save')} disabled={!canSave} onPress={onSave} />
+        {!editor.isEdit && (
+          <Button
+            testID="climb-save-another"
+            kind="outline"
+            label={t('climb.save_another')}
+            disabled={!canSave}
+            onPress={onSaveAnother}
+          />
+        )}
+        {editor.stored?.deleted === false && (
+          <Button testID="climb-delete" kind="dangerOutline" label={t('climb.delete')} onPress={onDelete} />
+        )}
+      </ButtonRow>
+    </SheetFooter>
   );
 }
 
-export function ClimbForm({ editor, onChangePeak, onSave, onSaveAnother, onDelete }) {
+export function ClimbForm({ editor, onChangePeak, onDiscard, onSettleRival, ...actions }) {
   const { t, fullName } = useWording();
-  const { climb, problems, canSave } = editor;
-  const isCramped = useIsCramped();
-  const scroller = useRef(null);
-  const isTyping = useRef(false);
-  // The notes come last and scroll inside their own box, so the end of the form always holds the caret.
-  const showCaret = () => isTyping.current && scroller.current?.scrollToEnd({ animated: false });
-  const trackTyping = (value) => {
-    isTyping.current = value;
-    if (isCramped) showCaret();
-  };
-
-  const counter = (
-    <AppText kind="small" colour={problems.notes ? 'darkRed' : 'muted'}>{`${editor.length}/${NOTES_LIMIT}`}</AppText>
-  );
-  const second = editor.isEdit ? (
-    <Button testID="climb-delete" kind="dangerOutline" label={t('climb.delete')} onPress={onDelete} />
-  ) : (
-    <Button
-      testID="climb-save-another"
-      kind="outline"
-      label={t('climb.save_another')}
-      disabled={!canSave}
-      onPress={onSaveAnother}
-    />
-  );
-  const save = <Button testID="climb-save" label={t('climb.save')} disabled={!canSave} onPress={onSave} />;
-
+  const { climb, today, problems, rivals } = editor;
   return (
     <>
-      <SheetScroll ref={scroller} testID="climb-fields" contentStyle={styles.fields} onLayout={showCaret}>
-        {editor.restored && (
-          <NoticeCard text={t('climb.restored')} action={{ label: t('climb.discard'), onPress: editor.discardDraft }} />
-        )}
+      <SheetFields testID="climb-fields">
+        {editor.stored?.deleted && <NoticeCard tone="caution" text={t('climb.deleted_elsewhere')} />}
+        {editor.restored && <NoticeCard text={t('climb.restored')} />}
+        {rivals.length > 0 && <NoticeCard tone="caution" text={t('rival.notice')} />}
         <Field label={t('climb.peak')}>
           <PickerButton
             testID="climb-change-peak"
@@ -74,44 +59,38 @@ export function ClimbForm({ editor, onChangePeak, onSave, onSaveAnother, onDelet
             onPress={onChangePeak}
           />
         </Field>
-        <DayField editor={editor} />
-        {editor.isRepeat && <NoticeCard text={t('climb.repeat')} />}
-        <Field label={t('climb.notes')} aside={counter}>
-          <TextBox
-            testID="climb-notes"
-            aria-label={t('climb.notes')}
-            aria-invalid={Boolean(problems.notes)}
-            placeholder={t('climb.notes_hint')}
-            multiline
-            value={climb.notes}
-            onChangeText={(notes) => editor.change({ notes })}
-            onFocus={() => trackTyping(true)}
-            onBlur={() => trackTyping(false)}
-            style={[styles.notes, isCramped && styles.shortNotes]}
+        <ClimbDateField value={climb} today={today} invalid={Boolean(problems.day)} onChange={editor.change} />
+        {editor.repeats && <NoticeCard testID="climb-repeat" text={t(`repeat.${climb.date_precision}`)} />}
+        <NotesField
+          value={climb.notes}
+          invalid={Boolean(problems.notes)}
+          onChange={(notes) => editor.change({ notes })}
+        />
+        {rivals.map((rival) => (
+          <RivalNotesCard
+            key={rival.id}
+            rival={rival}
+            today={today}
+            onChoose={(choice) => onSettleRival(rival, choice)}
           />
-        </Field>
-      </SheetScroll>
-      <View style={sheetFooter}>
-        {problems.notes && <Problem>{t(`problems.${problems.notes}`)}</Problem>}
-        {editor.failed && <Problem>{t('climb.failed')}</Problem>}
-        {isCramped ? (
-          <ButtonRow>
-            {save}
-            {second}
-          </ButtonRow>
-        ) : (
-          <>
-            {save}
-            {second}
-          </>
+        ))}
+        {editor.restored && (
+          <Button
+            testID="climb-discard"
+            kind="link"
+            icon={faTrashCan}
+            label={t('climb.discard')}
+            onPress={onDiscard}
+            style={styles.discard}
+          />
         )}
-      </View>
+      </SheetFields>
+      <Actions editor={editor} {...actions} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 10 },
-  notes: { height: 116, textAlignVertical: 'top' },
-  shortNotes: { height: 84 },
+  // Last and on the left, so that no scroll brings it under the X.
+  discard: { alignSelf: 'flex-start' },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { findPeak } from '../../rules/catalogue.js';
 import { closeOverlays, openDialog, openSheet, showToast } from '../../state/overlays';
 import { useClimbEditor } from '../../state/use_climb_editor';
@@ -7,34 +7,45 @@ import { ClimbForm } from './climb_form';
 import { PeakPicker } from './peak_picker';
 import { Sheet } from './sheet';
 
-/** Edits the climb `climbId`, or logs a new one: of `peakId`, or of a peak that the hiker picks first. */
-export function ClimbSheet({ peakId, climbId }) {
-  const { t, fullName } = useWording();
-  const editor = useClimbEditor({ peakId, climbId });
+/**
+ * Edits the climb `climbId`, or logs a new one: of `peakId`, or of a peak that the hiker picks first. A climb logged
+ * `onSummit` is today's, whatever draft the peak has.
+ */
+export function ClimbSheet({ peakId, climbId, onSummit }) {
+  const { t, fullName, climbDate } = useWording();
+  const editor = useClimbEditor({ peakId, climbId, onSummit });
+  const { climb, stored } = editor;
   const [changingPeak, setChangingPeak] = useState(false);
-  const earned = useRef([]);
-  const isPicking = changingPeak || !editor.climb.peak_id;
-
-  const finish = () => (earned.current.length > 0 ? openSheet('unlock', { ids: earned.current }) : closeOverlays());
+  const isPicking = changingPeak || !climb.peak_id;
+  const peakOf = ({ peak_id }) => fullName(findPeak(peak_id));
 
   const saveThen = (next) =>
-    editor.save((unlocked) => {
-      earned.current.push(...unlocked);
-      showToast(t('climb.saved', { peak: fullName(findPeak(editor.climb.peak_id)) }));
+    editor.save(() => {
+      showToast(editor.isUnchanged ? t('climb.unchanged') : t('climb.saved', { peak: peakOf(climb) }));
       next();
     });
 
   const askToDelete = () =>
     openDialog('confirm', {
       title: t('climb.delete_title'),
+      subject: `${peakOf(stored)} · ${climbDate(stored)}`,
       text: t('climb.delete_text'),
       label: t('climb.delete'),
       onConfirm: () =>
         editor.remove(() => {
           showToast(t('climb.deleted'));
-          finish();
+          closeOverlays();
         }),
     });
+
+  /** The toast outlives the sheet, so Undo opens the form again. */
+  function offerUndo(text, undo) {
+    function onPress() {
+      undo();
+      openSheet('climb', { peakId: climb.peak_id, climbId });
+    }
+    showToast(text, { action: { label: t('climb.undo'), onPress } });
+  }
 
   function choosePeak(peak) {
     editor.choosePeak(peak.id);
@@ -45,15 +56,18 @@ export function ClimbSheet({ peakId, climbId }) {
     <Sheet
       title={t(isPicking ? 'climb.pick' : editor.isEdit ? 'climb.edit' : 'climb.log')}
       tall={isPicking}
-      onClose={finish}
+      onClose={closeOverlays}
+      onBack={changingPeak ? () => setChangingPeak(false) : closeOverlays}
     >
       {isPicking ? (
-        <PeakPicker onChoose={choosePeak} />
+        <PeakPicker onChoose={choosePeak} marksDrafts={!editor.isEdit} current={climb.peak_id} />
       ) : (
         <ClimbForm
           editor={editor}
           onChangePeak={() => setChangingPeak(true)}
-          onSave={() => saveThen(finish)}
+          onDiscard={() => offerUndo(t('climb.discarded'), editor.discardDraft())}
+          onSettleRival={(rival, choice) => offerUndo(t(`rival.after_${choice}`), editor.settleRival(rival, choice))}
+          onSave={() => saveThen(closeOverlays)}
           onSaveAnother={() => saveThen(editor.startAnother)}
           onDelete={askToDelete}
         />

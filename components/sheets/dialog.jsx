@@ -8,20 +8,31 @@ import { AppText } from '../controls/app_text';
 import { GUTTER, surfaces } from '../theme';
 import { Layer } from './layer';
 
-/** Asks before something that cannot be undone. `confirm` holds the props of the button that does it. */
-export function Dialog({ title, text, confirm, children }) {
+/**
+ * Asks before something that cannot be undone. `confirm` holds the props of the button that does it. While it is
+ * `locked`, nothing closes it.
+ */
+export function Dialog({ title, subject, text, confirm, locked, cancelLabel, children }) {
   const { t } = useWording();
+  const cancel = () => locked || closeDialog();
   return (
-    <Layer label={title} onClose={closeDialog}>
+    <Layer label={title} onClose={cancel}>
       <View style={[styles.card, { marginTop: useSafeAreaInsets().top + GUTTER }]}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" aria-level={2} kind="title">
             {title}
           </AppText>
+          {subject && <AppText kind="strong">{subject}</AppText>}
           <AppText kind="paragraph">{text}</AppText>
           {children}
           <ButtonRow>
-            <Button testID="dialog-cancel" kind="outline" label={t('common.cancel')} onPress={closeDialog} />
+            <Button
+              testID="dialog-cancel"
+              kind="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              disabled={locked}
+              onPress={cancel}
+            />
             <Button testID="dialog-confirm" kind="danger" {...confirm} />
           </ButtonRow>
         </ScrollView>

@@ -4,9 +4,9 @@ import { captureBack } from '../../device/back_button';
 import { colours } from '../theme';
 
 /** Dims the screens under a sheet or dialog, and shrinks to the room that the keyboard leaves. */
-export function Layer({ label, onClose, children }) {
-  const close = useEffectEvent(onClose);
-  useEffect(() => captureBack(() => close()), []);
+export function Layer({ label, onClose, onBack = onClose, children }) {
+  const goBack = useEffectEvent(onBack);
+  useEffect(() => captureBack(() => goBack()), []);
 
   return (
     <KeyboardAvoidingView role="dialog" aria-modal aria-label={label} behavior="padding" style={styles.layer}>

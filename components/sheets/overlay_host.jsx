@@ -5,7 +5,7 @@ import { ClimbSheet } from './climb_sheet';
 import { DeleteAccountDialog } from './delete_account_dialog';
 import { ConfirmDialog } from './dialog';
 import { OptionsSheet } from './options_sheet';
-import { UnlockSheet } from './unlock_sheet';
+import { UnlockOpener, UnlockSheet } from './unlock_sheet';
 
 /** For a component that draws its own `Sheet` or `Dialog`. */
 const Given = ({ Content, ...props }) => <Content {...props} />;
@@ -31,6 +31,7 @@ export function OverlayHost() {
     <CrashGuard onLeave={closeOverlays}>
       {sheet && <Underlay covered={Boolean(dialog)}>{render(sheet)}</Underlay>}
       {dialog && render(dialog)}
+      <UnlockOpener />
     </CrashGuard>
   );
 }

@@ -1,32 +1,39 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { searchPeaks } from '../../rules/search.js';
+import { useShallow } from 'zustand/react/shallow';
+import { waitingDrafts } from '../../rules/drafts.js';
+import { matchPeaks, searchPeaks } from '../../rules/search.js';
 import { useClimbed, useDiary } from '../../state/diary_hooks';
-import { peakDraftName } from '../../state/use_climb_editor';
 import { useWording } from '../../state/use_wording';
 import { EmptyCard } from '../cards/empty_card';
 import { PeakRow } from '../cards/peak_row';
+import { GuessNote } from '../controls/guess_note';
 import { SearchBox } from '../controls/search_box';
 import { GUTTER } from '../theme';
 
-export function PeakPicker({ onChoose }) {
+/** Goes in a tall `Sheet`. With `marksDrafts`, the peaks that have a draft come first, but for the `current` one. */
+export function PeakPicker({ onChoose, marksDrafts, current }) {
   const { t } = useWording();
   const climbed = useClimbed();
-  const drafts = useDiary((diary) => diary.drafts);
+  const drafted = useDiary(
+    useShallow((diary) => (marksDrafts ? waitingDrafts(diary).map(({ peakId }) => peakId) : [])),
+  );
   const [query, setQuery] = useState('');
-  const hasDraft = (peak) => drafts.has(peakDraftName(peak.id));
+  const hasDraft = (peak) => peak.id !== current && drafted.includes(peak.id);
   const found = searchPeaks(query);
   const peaks = query.trim() ? found : [...found].sort((a, b) => hasDraft(b) - hasDraft(a));
+
+  /** Anything short of one sure peak is left to a tap. */
+  function chooseIfSure() {
+    const [best, ...others] = matchPeaks(query);
+    if (best && best.match !== 'guess' && others.length === 0) onChoose(best.peak);
+  }
 
   return (
     <>
       <View style={styles.search}>
-        <SearchBox
-          testID="climb-peak-search"
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() => query.trim() && peaks[0] && onChoose(peaks[0])}
-        />
+        <SearchBox testID="climb-peak-search" value={query} onChangeText={setQuery} onSubmitEditing={chooseIfSure} />
+        <GuessNote query={query} />
       </View>
       <FlatList
         data={peaks}
@@ -49,6 +56,6 @@ export function PeakPicker({ onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 10 },
+  search: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 10, gap: 8 },
   list: { paddingHorizontal: GUTTER },
 });

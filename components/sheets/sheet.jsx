@@ -13,16 +13,16 @@ import { ToastSlot } from './toast';
 
 const WHOLE_BOX = ['100%'];
 const TOP_GAP = 8;
+/** As on a small phone with the keyboard up. */
 const CRAMPED_HEIGHT = 460;
 
-const CrampedContext = createContext(false);
 const FooterContext = createContext(null);
 
-/** True in a sheet that has little height, as on a small phone with the keyboard up. */
-export const useIsCramped = () => useContext(CrampedContext);
-
-/** A modal sheet, as tall as its content or, if `tall`, as the screen allows. */
-export function Sheet({ title, tall, onClose, children }) {
+/**
+ * A modal sheet, as tall as its content or, if `tall`, as the screen allows. The X and the Back button call `onBack`,
+ * which may step back within the sheet; a swipe or a tap outside calls `onClose`.
+ */
+export function Sheet({ title, tall, onClose, onBack = onClose, children }) {
   const { t } = useWording();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -32,14 +32,13 @@ export function Sheet({ title, tall, onClose, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const [toastHeight, setToastHeight] = useState(0);
   const height = room - headerHeight;
-  const isCramped = room < CRAMPED_HEIGHT;
   const sheetHeight = Math.min(room, headerHeight + contentHeight);
-  const paddingBottom = isCramped ? 8 : insets.bottom + 12;
+  const paddingBottom = room < CRAMPED_HEIGHT ? 8 : insets.bottom + 12;
   // A toast goes above the sheet if it fits there, and otherwise just over the buttons: never on the title.
   const toastPlace = room - sheetHeight >= toastHeight ? { top: 0 } : { bottom: paddingBottom + footerHeight };
 
   return (
-    <Layer label={title} onClose={onClose}>
+    <Layer label={title} onClose={onClose} onBack={onBack}>
       <View
         testID="sheet-room"
         style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
@@ -51,7 +50,7 @@ export function Sheet({ title, tall, onClose, children }) {
             snapPoints={WHOLE_BOX}
             enableDynamicSizing={false}
             title={title}
-            after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onClose} />}
+            after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onBack} />}
             onHeaderHeight={setHeaderHeight}
             enablePanDownToClose
             onClose={onClose}
@@ -60,9 +59,7 @@ export function Sheet({ title, tall, onClose, children }) {
               onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
               style={[styles.body, tall ? { height } : { maxHeight: height }, { paddingBottom }]}
             >
-              <CrampedContext value={isCramped}>
-                <FooterContext value={setFooterHeight}>{children}</FooterContext>
-              </CrampedContext>
+              <FooterContext value={setFooterHeight}>{children}</FooterContext>
             </View>
           </Drawer>
         </GestureHandlerRootView>
