@@ -58,6 +58,7 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '**/device/*'] }] },
   },
   { files: ['{server,scripts,tests,bench}/**/*.{js,jsx}', '*.cjs'], languageOptions: { globals: globals.node } },
+  { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['tests/phone/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
   // The benchmark's peers are installed only by `npm run bench`.
   { files: ['bench/**/*.js'], rules: { 'import/no-unresolved': ['error', { ignore: ['pouchdb', 'autocannon'] }] } },

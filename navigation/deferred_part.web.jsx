@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { afterPaint } from '../components/hooks/after_paint';
 import { colours } from '../components/theme';
 import { loadHttp } from '../device/http.web';
+import { keepOfflineCopy, moveToNewVersion } from '../device/offline_copy.web';
 import { useWording } from '../state/use_wording';
 
 const RETRY_MS = 2000;
@@ -14,8 +15,16 @@ let requested = false;
 
 function fetchParts() {
   Promise.all([import('./deferred_parts'), loadHttp()]).then(
-    ([parts]) => useParts.setState({ ...parts }),
-    () => setTimeout(fetchParts, RETRY_MS),
+    ([parts]) => {
+      useParts.setState({ ...parts });
+      // Last, so that its downloads hold up nothing that the hiker is waiting for.
+      keepOfflineCopy();
+    },
+    () => {
+      // Either there is no signal, or a deployment has taken this version's script away.
+      moveToNewVersion();
+      setTimeout(fetchParts, RETRY_MS);
+    },
   );
 }
 

@@ -1,0 +1,9 @@
+// The browser build, with the service worker that opens it offline. Takes `expo export`'s options.
+import { parseArgs } from 'node:util';
+import { runExpo } from './expo_cli.js';
+import { writeServiceWorker } from './service_worker.js';
+
+const { values } = parseArgs({ options: { 'output-dir': { type: 'string', default: 'dist' } }, strict: false });
+
+await runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
+await writeServiceWorker(values['output-dir']);
