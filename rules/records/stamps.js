@@ -7,6 +7,9 @@ export const OLDEST_STAMP = timestamp(0);
 /** How far ahead of the server's clock a stamp is still believed. */
 export const BELIEVED_AHEAD_MS = 24 * 60 * 60 * 1000;
 
+// The server's time is known only as well as a slow request allows.
+const SLACK_MS = 30000;
+
 /** The later record wins, and on a tie a delete beats an edit. Any other tie is left to the server's record. */
 export function supersedes(record, other) {
   if (record.updated_at === other.updated_at) return record.deleted && !other.deleted;
@@ -47,7 +50,8 @@ export function correcting(guess, { now, offset }) {
     const guessed = Math.min(Date.parse(stamp), guess.at);
     const corrected = guessed + offset - guess.offset;
     // A correction that gives an impossible time means that the clock went wrong only after the change.
-    const likeliest = [corrected, guessed].find((time) => time >= earliest && time <= now) ?? corrected;
+    const likeliest =
+      [corrected, guessed].find((time) => time >= earliest - SLACK_MS && time <= now + SLACK_MS) ?? corrected;
     return timestamp(Math.max(earliest, Math.min(likeliest, now)));
   };
 }

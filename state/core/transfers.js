@@ -6,6 +6,8 @@ const SINGLE_CHARACTERS = Math.floor(SINGLE_BYTES / 3);
 // Beyond this the fault is the server's, not a row's, and more requests would only add to it.
 const FAILED_ROWS_PER_PUSH = 3;
 
+const FEWEST_FOR_WEAK_SIGNAL = 32;
+
 const lengthOf = (item) => JSON.stringify(item).length + 20;
 
 /** As many of the first items as fit in one request, and at least one. */
@@ -27,7 +29,7 @@ export function createTransfers({ api, replica }) {
       return isSingle ? [await api.put(kind, items[0])] : await api.putBatch(kind, items);
     } catch (failure) {
       if (failure.kind === 'refused' && items.length === 1) return [{ refusal: failure.code }];
-      batchSize = Math.ceil(items.length / 4);
+      batchSize = Math.max(Math.ceil(items.length / 4), failure.kind === 'unreachable' ? FEWEST_FOR_WEAK_SIGNAL : 1);
       throw failure;
     }
   }
@@ -74,7 +76,7 @@ export function createTransfers({ api, replica }) {
         next += items.length < ready.length ? offered.indexOf(ready[items.length].id) : offered.length;
       }
       await replica.show();
-      if (failures.length === 0) batchSize = BATCH_RECORDS;
+      if (ids.length > 0 && failures.length === 0) batchSize = BATCH_RECORDS;
       return failures[0];
     },
 

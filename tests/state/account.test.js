@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import { headlessPhone, signedInPhone } from '../support/headless_phone.js';
+import { diskText, lose } from '../support/hikers_phones.js';
 import { startLocalApi } from '../support/local_api.js';
-import { newEmail } from '../support/samples.js';
-import { scratchFolder } from '../support/scratch.js';
+import { manyClimbs, newEmail } from '../support/samples.js';
 
 async function phoneWithDiary(t) {
   const server = await startLocalApi(t);
@@ -17,8 +15,6 @@ async function phoneWithDiary(t) {
 }
 
 const endTokens = (server) => server.db.deleteFrom('tokens').execute();
-const diskText = (phone) => [...phone.disk].join('\n');
-const lose = () => Promise.reject(new Error('Lost'));
 
 test('after a 401 another account never sees the pending climbs, and they upload on return', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
@@ -87,35 +83,6 @@ test('signing out with no connection keeps unsynced climbs, and tells the server
   assert.deepEqual((await phone.signIn(email)).notes(), ['Synced', 'Unsynced']);
 });
 
-test('after a restore from backup, phones upload what it lacks, even a whole account', async (t) => {
-  const { server, email, phone } = await phoneWithDiary(t);
-  const folder = scratchFolder();
-  t.after(folder.remove);
-  const backup = folder.file();
-  await sql`vacuum into ${backup}`.execute(server.db);
-
-  await phone.save({ notes: 'Today' });
-  await phone.sync();
-  const newcomerEmail = newEmail();
-  const newcomer = await signedInPhone(server, newcomerEmail);
-  await newcomer.save({ notes: 'Newcomer' });
-  await newcomer.sync();
-
-  execFileSync(process.execPath, ['server/end_sessions.js'], { env: { ...process.env, DATABASE_URL: backup } });
-  const restored = await startLocalApi(t, { databaseUrl: backup });
-  for (const [each, address] of [
-    [phone, email],
-    [newcomer, newcomerEmail],
-  ]) {
-    each.server = restored;
-    await each.sync();
-    assert.equal(each.session(), null);
-    await each.signIn(address);
-  }
-  assert.deepEqual((await signedInPhone(restored, email)).notes(), ['Synced', 'Today']);
-  assert.deepEqual((await signedInPhone(restored, newcomerEmail)).notes(), ['Newcomer']);
-});
-
 test('signing out before the first pull has ended keeps what the server may have lost', async (t) => {
   const { server, email, phone } = await phoneWithDiary(t);
   await server.db.deleteFrom('climbs').execute();
@@ -138,8 +105,43 @@ test('deleting the account leaves nothing on the phone, and another phone cannot
     [phone.account.store.getState(), diskText(phone)],
     [{ session: null, ended: 'deleted', deleting: false }, ''],
   );
+  await other.save({ notes: 'Too late' });
   await other.sync();
+  assert.deepEqual([other.account.store.getState().ended, diskText(other)], ['deleted', '']);
   assert.deepEqual((await other.signIn(email)).notes(), []);
+});
+
+test('what a signed-out phone kept of an account that is then deleted is wiped, not uploaded', async (t) => {
+  const { server, email, phone } = await phoneWithDiary(t);
+  await phone.save({ notes: 'Left behind' });
+  await phone.account.signOut();
+  await (await signedInPhone(server, email)).account.deleteAccount();
+  assert.deepEqual((await phone.signIn(email)).notes(), []);
+  assert.doesNotMatch(diskText(phone), /Left behind/);
+});
+
+test('signing out frees the rows of a restore that filled the storage, so another account can save', async (t) => {
+  const server = await startLocalApi(t);
+  const hiker = await server.signIn();
+  await hiker.putAll(manyClimbs(1500));
+  const phone = await Object.assign(headlessPhone(server), { mostKeys: 1200 }).launch();
+  await phone.signIn(hiker.email);
+  assert.deepEqual([phone.diary().restoring, phone.session().sync.store.getState().failure], [true, 'storage']);
+  await phone.account.signOut();
+  await phone.sync();
+  assert.equal(diskText(phone), '');
+  await (await phone.signIn(newEmail())).save({ notes: 'Room again' });
+  assert.deepEqual(phone.notes(), ['Room again']);
+});
+
+test('a session of a newer format is left as it is, and nobody can sign in over it', async (t) => {
+  const { email, phone } = await phoneWithDiary(t);
+  phone.disk.set('session', '{"format":99,"value":{"who":1}}');
+  const before = diskText(phone);
+  await phone.launch();
+  assert.equal(phone.account.store.getState().ended, 'newer_format');
+  await assert.rejects(phone.signIn(email), { kind: 'newer_format' });
+  assert.equal(diskText(phone), before);
 });
 
 test('deleting the account with no connection changes nothing', async (t) => {
@@ -156,6 +158,7 @@ test('a delete whose reply is lost still ends in a wipe, after a restart too', a
     request.method === 'delete' ? send().then(() => (phone.offline = true) && lose()) : send();
   await assert.rejects(phone.account.deleteAccount());
   await phone.sync();
+  assert.equal((await phone.launch()).account.store.getState().deleting, true);
   phone.offline = false;
   await (await phone.launch()).sync();
   assert.equal(diskText(phone), '');

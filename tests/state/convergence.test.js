@@ -37,6 +37,7 @@ test('three phones converge and lose no text, whatever the network, clocks, cras
     }),
     { numRuns: HISTORIES, seed: 39, endOnFailure: true },
   );
-  for (const fate of ['kept', 'rivals', 'replaced', 'deleted']) assert.ok(fates[fate] > HISTORIES / 10, `few are ${fate}`);
+  for (const fate of ['kept', 'rivals', 'replaced', 'deleted'])
+    assert.ok(fates[fate] > HISTORIES / 10, `few are ${fate}`);
   t.diagnostic(`${HISTORIES} histories; saved texts: ${JSON.stringify(fates)}`);
 });

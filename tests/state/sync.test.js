@@ -1,29 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { retryDelay } from '../../state/core/sync.js';
 import { headlessPhone, signedInPhone } from '../support/headless_phone.js';
+import { DAY, isClimbUpload, lose, MINUTE, ourError, twoPhones } from '../support/hikers_phones.js';
 import { startLocalApi } from '../support/local_api.js';
-import { manyClimbs, newEmail } from '../support/samples.js';
-
-const MINUTE = 60000;
-const DAY = 24 * 60 * MINUTE;
-
-async function phonesOfOneHiker(t, count) {
-  const server = await startLocalApi(t);
-  const email = newEmail();
-  const phones = [];
-  while (phones.length < count) phones.push(await signedInPhone(server, email));
-  return { server, email, phones };
-}
-
-const isClimbUpload = ({ method, url }) => method !== 'get' && url.startsWith('/climbs');
-const ourError = (status, code, headers = {}) => ({ status, headers, data: { error: { code, message: code } } });
+import { manyClimbs } from '../support/samples.js';
 
 test('a climb logged offline reaches a phone that pulled in the meantime', async (t) => {
-  const {
-    server,
-    phones: [a, b],
-  } = await phonesOfOneHiker(t, 2);
+  const { server, a, b } = await twoPhones(t);
   await a.save({ notes: 'Saturday' });
   [server.clock.time, b.clock.time] = [server.clock.time + DAY, b.clock.time + DAY];
   await b.save({ notes: 'Sunday' });
@@ -35,11 +20,7 @@ test('a climb logged offline reaches a phone that pulled in the meantime', async
 });
 
 test('a delete beats an older offline edit everywhere, and the badge stays', async (t) => {
-  const {
-    server,
-    email,
-    phones: [a, b],
-  } = await phonesOfOneHiker(t, 2);
+  const { server, email, a, b } = await twoPhones(t);
   const id = await a.save({ notes: 'First' });
   await a.sync();
   await b.sync();
@@ -56,9 +37,7 @@ test('a delete beats an older offline edit everywhere, and the badge stays', asy
 });
 
 test('an edit made during an upload outlives the reply, and is sent', async (t) => {
-  const {
-    phones: [a, b],
-  } = await phonesOfOneHiker(t, 2);
+  const { a, b } = await twoPhones(t);
   const id = await a.save({ notes: 'v1' });
   a.intercept = async (request, send) => {
     const reply = await send();
@@ -76,9 +55,7 @@ test('an edit made during an upload outlives the reply, and is sent', async (t) 
 });
 
 test('a clock that is a year fast freezes no row and blocks no pull', async (t) => {
-  const {
-    phones: [a, b],
-  } = await phonesOfOneHiker(t, 2);
+  const { a, b } = await twoPhones(t);
   a.clock.time += 365 * DAY;
   const id = await a.save({ notes: 'From the future' });
   await a.sync();
@@ -91,9 +68,7 @@ test('a clock that is a year fast freezes no row and blocks no pull', async (t) 
 });
 
 test('a refused climb is marked with the reason, holds up no other, and an edit sends it again', async (t) => {
-  const {
-    phones: [a],
-  } = await phonesOfOneHiker(t, 1);
+  const { a } = await twoPhones(t);
   a.clock.time += 30 * DAY;
   const refused = await a.save({ climbed_on: '2026-08-01' });
   const fine = await a.save();
@@ -109,9 +84,7 @@ test('a refused climb is marked with the reason, holds up no other, and an edit 
 });
 
 test('a climb that the server keeps failing on holds up no other', async (t) => {
-  const {
-    phones: [a],
-  } = await phonesOfOneHiker(t, 1);
+  const { a } = await twoPhones(t);
   const ids = [];
   for (const notes of ['bad', 'bad', 'bad', 'good']) ids.push(await a.save({ notes }));
   a.intercept = (request, send) => (request.data?.includes('"bad"') ? ourError(500, 'server_error') : send());
@@ -136,9 +109,7 @@ const PASSING_TROUBLES = {
 
 for (const [trouble, reply] of Object.entries(PASSING_TROUBLES)) {
   test(`${trouble} leaves a climb pending, and the retry sends it`, async (t) => {
-    const {
-      phones: [a],
-    } = await phonesOfOneHiker(t, 1);
+    const { a } = await twoPhones(t);
     const id = await a.save();
     a.intercept = () => reply;
     await a.sync();
@@ -150,9 +121,7 @@ for (const [trouble, reply] of Object.entries(PASSING_TROUBLES)) {
 }
 
 test('retries back off to a cap, with jitter, and respect Retry-After', async (t) => {
-  const {
-    phones: [a],
-  } = await phonesOfOneHiker(t, 1);
+  const { a } = await twoPhones(t);
   const nextDelay = () => [...a.clock.timers].map(({ delay }) => delay / 1000);
   a.offline = true;
   const delays = [];
@@ -166,9 +135,7 @@ test('retries back off to a cap, with jitter, and respect Retry-After', async (t
 });
 
 test('runs never overlap, and a backlog is sent once', async (t) => {
-  const {
-    phones: [a],
-  } = await phonesOfOneHiker(t, 1);
+  const { a } = await twoPhones(t);
   await a.save();
   await a.save();
   let [open, most, uploads] = [0, 0, 0];
@@ -199,9 +166,7 @@ test('a restore that breaks off says so, allows logging, and finishes later', as
 });
 
 test('the cursor does not move past rows that could not be stored', async (t) => {
-  const {
-    phones: [a, b],
-  } = await phonesOfOneHiker(t, 2);
+  const { a, b } = await twoPhones(t);
   await a.save({ notes: 'Wanted' });
   await a.sync();
   const write = b.storage.multiSet;
@@ -215,13 +180,89 @@ test('the cursor does not move past rows that could not be stored', async (t) =>
 });
 
 test('a reply in one browser tab does not overwrite an edit made in another', async (t) => {
-  const {
-    server,
-    phones: [first],
-  } = await phonesOfOneHiker(t, 1);
+  const { server, a: first } = await twoPhones(t);
   const id = await first.save({ notes: 'First tab' });
   const second = await headlessPhone(server, first.disk).launch();
   await second.edit(id, { notes: 'Second tab' });
   await first.sync();
   assert.deepEqual((await second.launch()).notes(), ['Second tab']);
+});
+
+test('a refusal that comes after a newer edit does not mark that edit', async (t) => {
+  const { a, b } = await twoPhones(t);
+  a.clock.time += 30 * DAY;
+  const id = await a.save({ climbed_on: '2026-08-01' });
+  a.intercept = async (request, send) => {
+    const reply = await send();
+    if (reply.status !== 400) return reply;
+    a.offline = true;
+    await a.session().diary.editClimb({ id, changes: { climbed_on: '2026-07-02' } });
+    return reply;
+  };
+  await a.sync();
+  assert.equal(a.row(id).sync_state, 'pending');
+  a.offline = false;
+  await a.sync();
+  await b.sync();
+  assert.equal(b.row(id).climbed_on, '2026-07-02');
+});
+
+test('saving a refused climb as it is offers it again', async (t) => {
+  const { server, a } = await twoPhones(t);
+  a.clock.time += 30 * DAY;
+  const id = await a.save({ climbed_on: '2026-08-01' });
+  await a.sync();
+  server.clock.time += 30 * DAY;
+  await a.edit(id, {});
+  await a.sync();
+  assert.equal(a.row(id).sync_state, 'synced');
+});
+
+async function backlog(phone, count, changes) {
+  const climbs = manyClimbs(count, changes).map((climb) => ({ ...climb, id: randomUUID() }));
+  await phone.act((diary) => diary.addClimbs(climbs));
+}
+
+for (const [length, notes] of Object.entries({ short: 'Windy', 'the longest': 'я'.repeat(2000) })) {
+  test(`1,000 pending climbs with ${length} notes are synced in at most 10 requests`, async (t) => {
+    const { a, b } = await twoPhones(t);
+    await backlog(a, 1000, { notes });
+    let requests = 0;
+    a.intercept = (_, send) => ++requests && send();
+    await a.sync();
+    assert.ok(requests <= 10, `${requests} requests`);
+    await b.sync();
+    assert.deepEqual([b.diary().climbs.length, b.diary().climbs], [1000, a.diary().climbs]);
+  });
+}
+
+test('one climb goes by the spec’s own route, and a save starts the sync by itself', async (t) => {
+  const { a } = await twoPhones(t);
+  const id = randomUUID();
+  const upload = new Promise((resolve) => {
+    a.intercept = (request, send) => send().finally(() => isClimbUpload(request) && resolve(request));
+  });
+  await a.session().diary.addClimbs([{ id, peak_id: 'ruy', climbed_on: '2026-07-01', notes: '' }]);
+  const { method, url } = await upload;
+  assert.deepEqual([method, url], ['put', `/climbs/${id}`]);
+  await a.sync();
+});
+
+test('a signal too weak for a whole backlog still gets it through, in smaller parts', async (t) => {
+  const { a } = await twoPhones(t);
+  await backlog(a, 200);
+  a.intercept = (request, send) => (request.data?.length > 16000 ? lose() : send());
+  for (let retries = 0; retries < 12; retries++) await a.clock.pass(5 * MINUTE);
+  assert.equal(a.session().diary.unsyncedCount(), 0);
+});
+
+test('a fault of our own is logged, and is not blamed on the disk or the signal', async (t) => {
+  const { a } = await twoPhones(t);
+  a.session().replica.finishRestoring = () => null.length;
+  await a.sync();
+  assert.equal(a.session().sync.store.getState().failure, 'fault');
+  assert.deepEqual(
+    a.faults.map(({ name }) => name),
+    ['TypeError'],
+  );
 });

@@ -30,7 +30,7 @@ export function handClock(time) {
 
 /**
  * The app without its screens: the real account, diary and sync against `phone.server`.
- * Set `offline`, `diskFull`, or `intercept(request, send)` to stand between it and the server.
+ * Set `offline`, `diskFull`, `mostKeys`, or `intercept(request, send)` to stand between it and the server.
  */
 export function headlessPhone(server, disk = new Map()) {
   const phone = {
@@ -42,8 +42,9 @@ export function headlessPhone(server, disk = new Map()) {
     diskFull: false,
     intercept: null,
   };
-  phone.storage = memoryStorage(disk, (_, value) => {
-    if (phone.diskFull && value) throw new Error('The disk is full');
+  phone.storage = memoryStorage(disk, (key, value) => {
+    const isFull = phone.diskFull || (disk.size >= phone.mostKeys && !disk.has(key));
+    if (isFull && value) throw new Error('The disk is full');
   });
   phone.vault = memoryVault(phone.storage);
 

@@ -65,7 +65,9 @@ export async function playHistory({ skews, steps }) {
     const phone = phones[who];
     pass(wait);
     if (phone.process.dead || kind === 'restart') await phone.launch();
-    const act = phone.session() ? { ...events(phone, number), ...hikerActions({ phone, ledger, index, number }) }[kind] : phone.signIn;
+    const act = phone.session()
+      ? { ...events(phone, number), ...hikerActions({ phone, ledger, index, number }) }[kind]
+      : phone.signIn;
     Promise.resolve(act()).catch(ledger.noteFault);
     await settle();
     for (const [choice, fate] of fates) {

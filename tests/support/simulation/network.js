@@ -19,4 +19,3 @@ export function createNetwork(server) {
   };
   return network;
 }
-

@@ -7,7 +7,11 @@ export const EMAIL = 'hiker@example.com';
 const never = new Promise(() => {});
 
 // What axios would make of a request, which takes it longer than all the rest of a history.
-const onWire = ({ data, headers, ...request }) => ({ ...request, data: JSON.stringify(data), headers: { get: () => headers.Authorization } });
+const onWire = ({ data, headers, ...request }) => ({
+  ...request,
+  data: JSON.stringify(data),
+  headers: { get: () => headers.Authorization },
+});
 
 /** A phone whose app can be killed between any two storage writes. It tells the `ledger` of all that it stores. */
 export function createPhone({ clock, network, server, ledger }) {
@@ -22,7 +26,8 @@ export function createPhone({ clock, network, server, ledger }) {
       if ((process.dead ||= process.writesLeft-- <= 0)) return never;
       ledger.noteWrite(key, phone.disk.get(key), value);
     });
-    const sendRequest = (request) => (process === phone.process && !process.dead ? network.send(onWire(request)) : never);
+    const sendRequest = (request) =>
+      process === phone.process && !process.dead ? network.send(onWire(request)) : never;
     const api = createApiClient({ sendRequest });
     phone.account = createAccount({ storage, vault: memoryVault(storage), api, clock, logFault: ledger.noteFault });
     await phone.account.resume();
