@@ -115,12 +115,7 @@ function guessPeaks(text) {
   return bestFirst(likely.map((peak) => ({ peak, match: 'guess', rank: -fits.get(peak) })));
 }
 
-/**
- * The peaks that `text` may mean, best first, as `{ peak, match }`. `match` is `exact`, `partial` (the start of a
- * name), `area` (a range or province) or `guess`. Exact matches come alone, and so do guesses.
- */
-export function matchPeaks(text) {
-  const typed = text.trim().slice(0, LONGEST_QUERY);
+function findMatches(typed) {
   // A last "c" folds to "ts", but may be half of "ch".
   const ifHalfOfCh = () => (/c$/i.test(typed) ? peaksBeingTyped(`${typed}h`) : []);
   for (const find of [exactPeaks, peaksOfArea, ifHalfOfCh, peaksBeingTyped]) {
@@ -128,6 +123,19 @@ export function matchPeaks(text) {
     if (hits.length > 0) return hits;
   }
   return guessPeaks(typed);
+}
+
+// A list and the note over it ask the same question at each keystroke.
+let lastAsked = {};
+
+/**
+ * The peaks that `text` may mean, best first, as `{ peak, match }`. `match` is `exact`, `partial` (the start of a
+ * name), `area` (a range or province) or `guess`. Exact matches come alone, and so do guesses.
+ */
+export function matchPeaks(text) {
+  const typed = text.trim().slice(0, LONGEST_QUERY);
+  if (lastAsked.typed !== typed) lastAsked = { typed, matches: findMatches(typed) };
+  return [...lastAsked.matches];
 }
 
 /** The peaks that match, best first; all of them for a blank query. */

@@ -1,20 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { DIFFICULTIES } from '../../rules/catalogue.js';
 import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { difficultyColours } from '../theme';
 
 export function DifficultyBadge({ difficulty }) {
   const { t } = useWording();
-  const { fill, ink } = difficultyColours[difficulty];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
-      <AppText kind="tinyStrong" style={{ color: ink }}>
-        {t(`difficulty.${difficulty}`)}
-      </AppText>
-    </View>
+    <AppText kind="tinyStrong" style={styles[difficulty]}>
+      {t(`difficulty.${difficulty}`)}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  badge: { flexShrink: 1, borderRadius: 12, paddingHorizontal: 9, paddingVertical: 3 },
-});
+const pill = { flexShrink: 1, borderRadius: 12, overflow: 'hidden', paddingHorizontal: 9, paddingVertical: 3 };
+const tinted = ({ fill, ink }) => ({ ...pill, backgroundColor: fill, color: ink });
+
+const styles = StyleSheet.create(
+  Object.fromEntries(DIFFICULTIES.map((difficulty) => [difficulty, tinted(difficultyColours[difficulty])])),
+);

@@ -1,22 +1,26 @@
+import { useDeferredValue } from 'react';
 import { FlatList, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../theme';
 
-const LEAST_HEADER_HEIGHT = 170;
+// About what the heading, the search box, the controls under it and the tab bar take from the rows.
+const CHROME_HEIGHT = 270;
 
 /**
- * A tab that is one list, with a search box in its header. It draws little more than is in view, judging by
- * `leastRowHeight`. It ends above the keyboard: neither iOS nor edge-to-edge Android shrinks the window for one.
+ * A tab that is one list of `data` found for `query`, with the search box in its header. It ends above the keyboard:
+ * neither iOS nor edge-to-edge Android shrinks the window for one.
  */
-export function SearchList({ leastRowHeight, ...rest }) {
+export function SearchList({ query, data, leastRowHeight, ...rest }) {
   const { top } = useSafeAreaInsets();
-  const rowsInView = Math.ceil((useWindowDimensions().height - LEAST_HEADER_HEIGHT) / leastRowHeight);
+  const rowsInView = Math.ceil(Math.max(useWindowDimensions().height - CHROME_HEIGHT, 1) / leastRowHeight);
+  // A keystroke waits only for the rows in view. Those below follow in small batches, between keystrokes.
+  const isTyping = useDeferredValue(query) !== query;
   return (
     <KeyboardAvoidingView testID="search-list-frame" behavior="padding" style={[styles.frame, { paddingTop: top }]}>
       <FlatList
-        initialNumToRender={Math.max(1, rowsInView)}
+        data={isTyping ? data.slice(0, rowsInView) : data}
+        initialNumToRender={rowsInView}
         maxToRenderPerBatch={4}
-        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.header}

@@ -76,9 +76,11 @@ export function DiaryList() {
   return (
     <SearchList
       testID="diary-list"
+      query={query}
       data={found}
       renderItem={renderClimb}
       leastRowHeight={78}
+      windowSize={5}
       refreshing={refreshing}
       onRefresh={refresh}
       ListHeaderComponent={<DiaryHeader query={query} shown={found.length} total={climbs.length} />}

@@ -71,6 +71,7 @@ export function PeaksList() {
   return (
     <SearchList
       testID="peak-list"
+      query={filters.query}
       data={peaks}
       renderItem={renderPeak}
       leastRowHeight={94}
