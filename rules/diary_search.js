@@ -11,7 +11,7 @@ const EXCERPT_LENGTH = 90;
 const namesOf = (peak) => [peak.name_en, peak.name_bg, peak.mountain_en, peak.mountain_bg, ...peak.aliases].join(' ');
 
 function typedWords(query) {
-  const words = query.trim().slice(0, LONGEST_QUERY).normalize().split(/\s+/).filter(Boolean);
+  const words = query.trim().slice(0, LONGEST_QUERY).split(/\s+/).filter(Boolean);
   const bare = words.map((word) => word.replace(EDGE_PUNCTUATION, '')).filter(Boolean);
   return (bare.length > 0 ? bare : words).map((word) => ({
     pattern: wordPattern(word),

@@ -7,6 +7,7 @@ const SOUND = /sht|št|[zcsk]h|t[sz](?!h)|i[yj]a|[iyj][au]|ия|кс|дж|[^]/g;
 
 const LETTER = '[0-9a-zà-öø-žа-џ]';
 const IS_LETTER = new RegExp(LETTER, 'i');
+const CAPITAL = /[A-ZČŠŽЀ-Я]/g;
 const ACCENTED = 'àáâãäåăçćčèéêëěğìíîïñňòóôõöřşšșțùúûüýžѝё';
 
 const escaped = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
@@ -26,7 +27,7 @@ function sourceOfSound(sound, unfinished) {
 
 /** Finds a word that begins as `word` does, in either script and any case: "ivan" finds "Иванов", but not "диван". */
 export function wordPattern(word) {
-  const sounds = word.toLowerCase().match(SOUND);
+  const sounds = word.replace(CAPITAL, (letter) => letter.toLowerCase()).match(SOUND);
   const source = sounds.map((sound, index) => sourceOfSound(sound, index === sounds.length - 1)).join('');
   return new RegExp(IS_LETTER.test(word[0]) ? `(?<!${LETTER})${source}` : source, 'i');
 }

@@ -7,7 +7,7 @@ const LONGEST_QUERY = 100;
 const MOST_WORDS_GUESSED = 6;
 const SHORTEST_CLUE = 3;
 // A guess is dropped when it fits less than this share as well as the best one.
-const GUESS_CUT_OFF = 0.92;
+const GUESS_CUT_OFF = 0.8;
 
 const isNumber = (word) => /^\d/.test(word);
 const rankOf = (name) => NAME_KINDS.indexOf(name.kind);
@@ -58,6 +58,8 @@ function peaksBeingTyped(text) {
   const typed = wordsOf(text);
   const words = withoutFillers(typed);
   const mayBecomeFiller = [...FILLERS].some((filler) => filler.startsWith(words.at(-1)));
+  const named = mayBecomeFiller ? exactPeaks(words.slice(0, -1).join(' ')) : [];
+  if (named.length > 0) return named.map(({ peak }) => ({ peak, match: 'partial' }));
   const readings = [
     // With nothing else to go by, "v" starts Vihren rather than "vrah".
     words.length > 0 ? words : typed.slice(-1),
@@ -72,13 +74,12 @@ function peaksBeingTyped(text) {
   return [];
 }
 
-const clues = VOCABULARIES.flatMap(({ peak, names, areaWords }) => {
-  const weighed = [
-    ...areaWords.map((word) => [word, 0.8]),
-    ...[...names].reverse().flatMap((name) => name.words.map((word) => [word, 1 - rankOf(name) * 0.03])),
-  ];
-  return [...new Map(weighed)].map(([word, weight]) => ({ peak, word, weight }));
-});
+const clues = VOCABULARIES.flatMap(({ peak, names, areaWords }) =>
+  [...new Set([...names.flatMap(({ words }) => words), ...areaWords])].map((word) => {
+    const name = names.find(({ words }) => words.includes(word));
+    return { peak, word, isArea: !name, weight: 1 - 0.03 * (name ? rankOf(name) : NAME_KINDS.length) };
+  }),
+);
 const fuse = new Fuse(clues, { keys: ['word'], threshold: 0.4, distance: 40, includeScore: true });
 
 const swapsOf = (word) =>
@@ -91,13 +92,18 @@ function likenesses(typedWord) {
   const swaps = swapsOf(typedWord).map(fold);
   const hits = [
     ...fuse.search(word).map(({ item, score }) => {
+      // Fuse matches a part of a word as well as the whole of it.
       const lengths = [word.length, item.word.length];
       return [item, (1 - score) * (0.8 + (0.2 * Math.min(...lengths)) / Math.max(...lengths))];
     }),
     ...clues.filter((clue) => swaps.includes(clue.word)).map((clue) => [clue, 0.95]),
   ];
+  const best = Math.max(...hits.map(([, likeness]) => likeness));
   const byPeak = new Map();
-  for (const [{ peak, weight }, likeness] of hits) byPeak.set(peak, Math.max(byPeak.get(peak) ?? 0, likeness * weight));
+  for (const [{ peak, weight, isArea }, likeness] of hits) {
+    // An area brings many peaks with it, so it must be the likeliest reading.
+    if (!isArea || likeness === best) byPeak.set(peak, Math.max(byPeak.get(peak) ?? 0, likeness * weight));
+  }
   return byPeak;
 }
 

@@ -10,8 +10,7 @@ import { useWording } from '../../state/use_wording';
 
 export function AchievementsList() {
   const { t } = useWording();
-  // A newer version may have stored badges that this one has never heard of.
-  const done = useDiary(({ unlocks }) => ACHIEVEMENTS.filter(({ id }) => unlocks.has(id)).length);
+  const done = useDiary((diary) => diary.unlocks.size);
   const count = useDiaryIsPartial() ? t('diary.not_known') : t('badges.count', { done, total: ACHIEVEMENTS.length });
   return (
     <Page>

@@ -29,7 +29,11 @@ function NothingListed({ filters }) {
   return (
     <EmptyCard
       text={t(`peaks.finished_${finished}`, { range: range && localText(range, 'name') })}
-      action={{ label: t('peaks.show_climbed'), onPress: () => changeFilters({ status: null }) }}
+      action={{
+        testID: 'show-climbed',
+        label: t('peaks.show_climbed'),
+        onPress: () => changeFilters({ status: null }),
+      }}
     />
   );
 }
