@@ -5,11 +5,13 @@ import { AppText } from '../../components/controls/app_text';
 import { LogButton } from '../../components/controls/log_button';
 import { SmallMap } from '../../components/map/small_map';
 import { PEAKS } from '../../rules/catalogue.js';
+import { useClimbed } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 
 /** The top of a peak's page: where it is, whether it is climbed, and the main action. */
-export function PeakTop({ peak, isClimbed, onOpenMap }) {
+export function PeakTop({ peak, onOpenMap }) {
   const { t, fullName } = useWording();
+  const isClimbed = useClimbed().has(peak.id);
   return (
     <>
       <SmallMap peak={peak} label={t('peak.map_of', { peak: fullName(peak) })} onPress={onOpenMap} />

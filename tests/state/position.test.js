@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setImmediate as settle } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createPosition } from '../../state/core/position.js';
 import { handClock } from '../support/headless_phone.js';
 import { SOFIA } from '../support/samples.js';
@@ -23,7 +23,7 @@ async function watched(changes) {
     },
   });
   const release = position.need();
-  await settle();
+  await nextTurn();
   const report = (fix) =>
     phone.watches.forEach(({ onFix }) => onFix({ ...SOFIA, accuracy: 10, at: clock.time, ...fix }));
   return { phone, clock, position, release, report, state: position.store.getState };
@@ -38,10 +38,10 @@ test('two screens share one watch, which gives up within 10 s, keeps the last fi
   const lastFix = { ...SOFIA, accuracy: 10, at: 90 * HOUR };
   const { phone, clock, position, report, state } = await watched({ lastFix });
   position.need();
-  await settle();
+  await nextTurn();
   assert.deepEqual([state().status, phone.watches.size], ['searching', 1]);
   await clock.pass(9999);
-  assert.deepEqual(state(), { status: 'timed_out', fix: lastFix });
+  assert.deepEqual(state(), { status: 'timed_out', fix: lastFix, latestFix: lastFix });
   await position.ask();
   assert.deepEqual([state().status, phone.watches.size], ['searching', 1]);
   report();
@@ -57,14 +57,32 @@ test('a cached fix is not live, and a live one grows old', async () => {
   assert.deepEqual([state().status, state().fix.at], ['timed_out', 100 * HOUR]);
 });
 
-test('standing still redraws nothing, and walking does', async () => {
-  const { report, state } = await watched();
+test('the fix for lists waits for a step of 20 m, while the latest fix follows every report', async () => {
+  const { clock, report, state } = await watched();
   report();
-  const before = state();
-  report({ lat: SOFIA.lat + 0.00005 });
-  assert.equal(state(), before);
+  const before = state().fix;
+  await clock.pass(5000);
+  report({ lat: SOFIA.lat + 0.00005, accuracy: 80 });
+  assert.equal(state().fix, before);
+  assert.deepEqual(state().latestFix, { ...SOFIA, lat: SOFIA.lat + 0.00005, accuracy: 80, at: clock.time });
   report({ lat: SOFIA.lat + 0.001 });
   assert.equal(state().fix.lat, SOFIA.lat + 0.001);
+});
+
+test('a fix stamped ahead of the phone’s clock ages from the moment that it came', async () => {
+  const { clock, report, state } = await watched();
+  report({ at: clock.time + HOUR });
+  assert.equal(state().latestFix.at, clock.time);
+});
+
+test('a cached fix never replaces a newer one', async () => {
+  const { clock, position, report, state } = await watched();
+  report();
+  position.setInFront(false);
+  position.setInFront(true);
+  await nextTurn();
+  report({ at: clock.time - HOUR, lat: 0 });
+  assert.deepEqual([state().status, state().latestFix.lat], ['searching', SOFIA.lat]);
 });
 
 test('the watch runs only in the foreground, and only while a screen needs it', async () => {
@@ -72,7 +90,7 @@ test('the watch runs only in the foreground, and only while a screen needs it', 
   position.setInFront(false);
   assert.equal(phone.watches.size, 0);
   position.setInFront(true);
-  await settle();
+  await nextTurn();
   assert.equal(phone.watches.size, 1);
   release();
   await clock.pass(1000);
@@ -88,6 +106,6 @@ test('a permission or service that is taken away hides the position', async () =
     report();
     Object.assign(phone, change);
     await position.refresh();
-    assert.deepEqual([state(), phone.watches.size], [{ status, fix: null }, 0]);
+    assert.deepEqual([state(), phone.watches.size], [{ status, fix: null, latestFix: null }, 0]);
   }
 });
