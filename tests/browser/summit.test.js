@@ -5,8 +5,22 @@ import { BANSKO, spotNear } from '../support/places.js';
 import { manyClimbs } from '../support/samples.js';
 
 const WORDS = {
-  en: { locale: 'en-GB', far: /900 m north/, offer: /490 m north/, top: /at or very near the top/, hint: /trig point/, closed: /Closed summit/ },
-  bg: { locale: 'bg-BG', far: /900 м на\sсевер/, offer: /490 м на\sсевер/, top: /на върха или съвсем близо/, hint: /триангулачната/, closed: /Затворен връх/ },
+  en: {
+    locale: 'en-GB',
+    far: /900 m north/,
+    offer: /490 m north/,
+    top: /at or very near the top/,
+    hint: /trig point/,
+    closed: /Closed summit/,
+  },
+  bg: {
+    locale: 'bg-BG',
+    far: /900 м на\sсевер/,
+    offer: /490 м на\sсевер/,
+    top: /на върха или съвсем близо/,
+    hint: /триангулачната/,
+    closed: /Затворен връх/,
+  },
 };
 
 const cardWith = (phone, words) => phone.find('summit-approach').filter({ hasText: words });
@@ -89,26 +103,35 @@ browserTest('Home gives a beginner an easy peak too, and its ranges before its t
   await phone.find('peak-row-musala').waitFor();
 });
 
-browserTest('a peak’s page shows notes in the first screenful, and routes to the start and the summit', async (world) => {
-  const hiker = await world.server.signIn();
-  await hiker.putAll(manyClimbs(300, { peak_id: 'botev', notes: 'Up at dawn.\nDown in the dark.' }));
-  // Notes the address in place of opening it, as no other host may be called.
-  const prepare = (context) => context.addInitScript(() => (window.open = (url) => (window.opened = url)));
-  const phone = await world.openPhone({ prepare });
-  await phone.signIn(hiker.email);
-  await phone.tap('tab-peaks');
-  await phone.tap('peak-row-botev');
-  await phone.sees('Show earlier climbs (297)');
-  assert.match(await phone.find('peak-climb').first().innerText(), /Up at dawn\.\nDown in the dark\./);
-  assert.ok((await topOf(phone, 'peak-climb')) < 500 && (await topOf(phone, 'peak-facts')) < 800);
+browserTest(
+  'a peak’s page shows notes in the first screenful, and routes to the start and the summit',
+  async (world) => {
+    const hiker = await world.server.signIn();
+    await hiker.putAll(manyClimbs(300, { peak_id: 'botev', notes: 'Up at dawn.\nDown in the dark.' }));
+    // Notes the address in place of opening it, as no other host may be called.
+    const prepare = (context) => context.addInitScript(() => (window.open = (url) => (window.opened = url)));
+    const phone = await world.openPhone({ prepare });
+    await phone.signIn(hiker.email);
+    await phone.tap('tab-peaks');
+    await phone.tap('peak-row-botev');
+    await phone.sees('Show earlier climbs (297)');
+    assert.match(await phone.find('peak-climb').first().innerText(), /Up at dawn\.\nDown in the dark\./);
+    assert.ok((await topOf(phone, 'peak-climb')) < 500 && (await topOf(phone, 'peak-facts')) < 800);
 
-  assert.match(await phone.find('start-card').innerText(), /15 km one way.*only to the centre of Kalofer.*pelitko\.com/s);
-  assert.ok((await topOf(phone, 'directions-start')) < (await topOf(phone, 'directions')));
-  for (const [button, position] of [
-    ['directions-start', '42.613,24.9675'],
-    ['directions', '42.71754,24.91655'],
-  ]) {
-    await phone.tap(button);
-    assert.equal(await phone.page.evaluate(() => window.opened), `https://www.google.com/maps/dir/?api=1&destination=${position}`);
-  }
-});
+    assert.match(
+      await phone.find('start-card').innerText(),
+      /15 km one way.*only to the centre of Kalofer.*pelitko\.com/s,
+    );
+    assert.ok((await topOf(phone, 'directions-start')) < (await topOf(phone, 'directions')));
+    for (const [button, position] of [
+      ['directions-start', '42.613,24.9675'],
+      ['directions', '42.71754,24.91655'],
+    ]) {
+      await phone.tap(button);
+      assert.equal(
+        await phone.page.evaluate(() => window.opened),
+        `https://www.google.com/maps/dir/?api=1&destination=${position}`,
+      );
+    }
+  },
+);

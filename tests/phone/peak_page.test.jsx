@@ -12,13 +12,18 @@ const linkTo = (position, name) =>
     android: `geo:${position}?q=${position}(${encodeURIComponent(name)})`,
   })[Platform.OS];
 
-const orderOnPage = (ids) => within(screen.getByTestId('peak-page')).getAllByTestId(ids).map(({ props }) => props.testID);
+const orderOnPage = (ids) =>
+  within(screen.getByTestId('peak-page'))
+    .getAllByTestId(ids)
+    .map(({ props }) => props.testID);
 
 test('each start has a card with its figures and source, and directions to it come before the summit’s', async () => {
   await launchSignedIn();
   await openPeak('lyubash');
   const [usual, other] = screen.getAllByTestId('start-card');
-  expect(usual).toHaveTextContent(/^Rebro7 km for the loop4 h for the loopWaymarked.*village centre of Rebro.*tripsjournal\.com$/);
+  expect(usual).toHaveTextContent(
+    /^Rebro7 km for the loop4 h for the loopWaymarked.*village centre of Rebro.*tripsjournal\.com$/,
+  );
   expect(other).toHaveTextContent(/^LyalintsiWaymarked/);
   expect(orderOnPage(/^directions/)).toEqual(['directions-start', 'directions-other-start', 'directions']);
 

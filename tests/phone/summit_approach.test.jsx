@@ -124,7 +124,7 @@ test('the offer logs today, whatever day a draft holds, and goes while the dista
   await save();
   await gone('log-summit');
   expect(card()).toHaveTextContent(/300 m north/);
-  await waitFor(async () => expect(await hiker.climbs()).toMatchObject([{ climbed_on: localDay(Date.now()) }]));
+  await waitFor(async () => expect(await hiker.pullAll()).toMatchObject([{ climbed_on: localDay(Date.now()) }]));
 });
 
 test('the map shows the same card, in Bulgarian too', async () => {

@@ -28,7 +28,8 @@ test('every start has a source, and every length and time says how much of the w
   for (const start of PEAKS.flatMap(startsOf)) {
     assert.match(siteOf(start.source), /^[a-z0-9.-]+\.[a-z]+$/);
     const { length, time } = Object.fromEntries(startFigures(start, en));
-    for (const words of [length, time].filter(Boolean)) assert.match(words, /\d \w+ (one way|up|there and back|for the loop)$/);
+    for (const words of [length, time].filter(Boolean))
+      assert.match(words, /\d \w+ (one way|up|there and back|for the loop)$/);
     assert.doesNotMatch([...figuresOf(start, bg), directionsCaveat(start, bg)].join(), /[a-z]/i);
   }
 });
