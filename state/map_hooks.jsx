@@ -3,12 +3,12 @@ import { createContext, useContext, useEffect, useLayoutEffect, useState } from 
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { hasGoogleMaps } from '../device/google_maps';
+import { createWording } from './core/wording.js';
 import { useClimbed } from './diary_hooks';
 import { createMapStore } from './map_store.js';
 import { showToast } from './overlays';
 import { position, useLaunch } from './services';
 import { changeSetting, useSettings } from './settings';
-import { createWording } from './core/wording.js';
 
 // Until they have been measured.
 const USUAL_HEIGHTS = { chipsHeight: 44, headerHeight: 64 };
@@ -21,7 +21,8 @@ const openMap = (screen, climbed) =>
     climbed,
     position,
     settings: { read: useSettings.getState, change: changeSetting },
-    canUseGoogle: () => hasGoogleMaps() && useLaunch.getState().online,
+    hasGoogle: hasGoogleMaps(),
+    isOnline: () => useLaunch.getState().online,
     announce: (key) => showToast(createWording(useSettings.getState().language).t(key)),
   });
 

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { PEAKS } from '../rules/catalogue.js';
-import { isOnBundledMap, isSameView, keepOnBundledMap, zoomInAt } from '../rules/map/camera.js';
+import { isCamera, isOnBundledMap, isSameView, keepOnBundledMap, zoomInAt } from '../rules/map/camera.js';
 import { centreOn, frameAll, frameCountry, frameHiker, frameNeighbours, framePeak } from '../rules/map/framing.js';
 import { clearMargins, LOWERED, mapSize, RAISED, RESTING } from '../rules/map/layout.js';
-import { isPosition, restoredOrigin, storedOrigin } from '../rules/map/origin.js';
+import { restoredOrigin, storedOrigin } from '../rules/map/origin.js';
 import { isDoubleTap, peaksUnderTap } from '../rules/map/taps.js';
 import { hasStatus } from '../rules/peak_filters.js';
 
@@ -21,13 +21,13 @@ function withinReach({ lat, lon, zoom }, { renderer, frame, stop }) {
   return renderer === 'bundled' ? keepOnBundledMap({ lat, lon, zoom }, mapSize(frame, stop)) : { lat, lon, zoom };
 }
 
-function openingState({ frame, climbed, fix, renderer }, { map_view, last_map_region, location_permission }) {
+function openingState(given, { map_view, last_map_region, location_permission }) {
   const status = STATUSES.includes(map_view?.status) ? map_view.status : null;
   const origin = restoredOrigin(map_view?.origin);
-  const state = { ...LIST, frame, stop: RESTING, renderer, status, origin, climbed, fix };
-  const canReturn = isPosition(last_map_region) && (origin || location_permission !== 'denied');
+  const state = { ...given, ...LIST, stop: RESTING, status, origin, peaks: peaksWith(status, given.climbed) };
+  const canReturn = isCamera(last_map_region) && (origin || location_permission !== 'denied');
   const camera = withinReach(canReturn ? last_map_region : frameCountry(viewAt(state)), state);
-  return { ...state, peaks: peaksWith(status, climbed), camera: { ...camera, serial: 0 }, showsTrailsNote: false };
+  return { ...state, camera: { ...camera, serial: 0 }, showsTrailsNote: false };
 }
 
 /**
@@ -37,16 +37,19 @@ function openingState({ frame, climbed, fix, renderer }, { map_view, last_map_re
  * A renderer goes to `camera` whenever its `serial` changes, and reports each rest with the serial that it has drawn.
  * `announce` is given the key of a text to show.
  */
-export function createMapStore({ frame, climbed, position, settings, canUseGoogle, announce }) {
+export function createMapStore({ frame, climbed, position, settings, hasGoogle, isOnline, announce }) {
   let prefersBundled = false;
   let awaitsFix = false;
   let positionStatus = position.store.getState().status;
   let lastTouch = null;
   let lastTap = null;
 
-  const bestRenderer = () => (!prefersBundled && canUseGoogle() ? 'google' : 'bundled');
+  const bestRenderer = () => (hasGoogle && !prefersBundled && isOnline() ? 'google' : 'bundled');
   const store = createStore(() =>
-    openingState({ frame, climbed, fix: position.store.getState().fix, renderer: bestRenderer() }, settings.read()),
+    openingState(
+      { frame, climbed, hasGoogle, fix: position.store.getState().fix, renderer: bestRenderer() },
+      settings.read(),
+    ),
   );
   const { getState, setState } = store;
   const remember = (fields) => settings.change('map_view', { ...settings.read().map_view, ...fields });

@@ -2,7 +2,6 @@ import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { StyleSheet, View } from 'react-native';
-import { hasGoogleMaps } from '../../device/google_maps';
 import { BUTTONS, CHIPS, NOTE_HEIGHT } from '../../rules/map/layout.js';
 import { useMap, useMapState } from '../../state/map_hooks';
 import { STATUSES } from '../../state/map_store.js';
@@ -45,7 +44,8 @@ function RoundButton(props) {
 export function MapControls() {
   const { t } = useWording();
   const map = useMap();
-  const [renderer, statusBar, showsTrailsNote] = useMapState((state) => [
+  const [hasGoogle, renderer, statusBar, showsTrailsNote] = useMapState((state) => [
+    state.hasGoogle,
     state.renderer,
     state.frame.statusBar,
     state.showsTrailsNote,
@@ -63,7 +63,7 @@ export function MapControls() {
         )}
       </View>
       <View style={[styles.buttons, styles.seeThrough]}>
-        {hasGoogleMaps() && (
+        {hasGoogle && (
           <RoundButton
             testID="switch-map"
             label={t(`map.leave_${renderer}`)}

@@ -64,8 +64,8 @@ export function SmallMap({ peak, label, onPress }) {
   const drawing = { scene, camera, size };
 
   return (
-    <Tappable testID="small-map" aria-label={label} onPress={onPress} style={styles.card}>
-      <View aria-hidden style={[styles.picture, size]}>
+    <View style={styles.card}>
+      <View testID="small-map-picture" aria-hidden style={[styles.picture, size]}>
         <Relief camera={camera} size={size} />
         <Svg {...size} style={OVER_RELIEF}>
           {outlineInView(camera, size).map(({ kind, path }) => (
@@ -77,7 +77,8 @@ export function SmallMap({ peak, label, onPress }) {
         <Names {...drawing} />
         <MapFoot camera={camera} renderer="bundled" />
       </View>
-    </Tappable>
+      <Tappable testID="small-map" aria-label={label} onPress={onPress} style={StyleSheet.absoluteFill} />
+    </View>
   );
 }
 

@@ -14,6 +14,8 @@ const { PI } = Math;
 const worldWidth = (zoom) => 256 * 2 ** zoom;
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
+export const isCamera = (value) => [value?.lat, value?.lon, value?.zoom].every(Number.isFinite);
+
 export function project({ lat, lon }, zoom) {
   return {
     x: (lon / 360 + 0.5) * worldWidth(zoom),

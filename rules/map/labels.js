@@ -5,6 +5,9 @@ export const LINE_HEIGHT = 15;
 // A marker's name must be this much nearer to it than to any other marker that has a name.
 const OWNERSHIP_GAP = 8;
 const FURTHER_OUT = [0, 8, 16, 26, 38];
+// Places this far out of view are named too, so that a short drag does not uncover a blank.
+const BEYOND_VIEW = 120;
+const LONGEST_REACH = 260;
 const DIAGONAL = Math.SQRT1_2;
 
 const boxAt = ({ x, y }, { left, top, width, height }) => ({ left: x + left, top: y + top, width, height });
@@ -16,8 +19,11 @@ const overlap = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
 /** How far a point is from a box; 0 inside it. */
-export const gapTo = ({ left, top, width, height }, { x, y }) =>
-  Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height));
+export function gapTo({ left, top, width, height }, { x, y }) {
+  const across = Math.max(left - x, 0, x - left - width);
+  const down = Math.max(top - y, 0, y - top - height);
+  return Math.sqrt(across * across + down * down);
+}
 
 // An upper bound for the app's font at the labels' 12 points, as neither map can measure text before drawing it.
 const widthOf = (text) => Math.ceil(text.length * 6.4 + (text.match(/[A-ZА-Яmwмтшщжфю]/g)?.length ?? 0) * 3 + 2);
@@ -55,11 +61,9 @@ function boxesFor({ text, radius, isEssential }) {
  */
 export function placeLabels(places, camera, size, covered = []) {
   const view = { left: 0, top: 0, ...size };
-  // Those just out of view are named too, so that a drag does not uncover a blank.
-  const nearby = places
-    .map((place) => ({ place, ...screenPoint(place, camera, size) }))
-    .filter((spot) => gapTo(view, spot) < size.width / 2);
-  const symbols = nearby.filter(({ place }) => place.isMarker);
+  const spots = places.map((place) => ({ place, ...screenPoint(place, camera, size) }));
+  const nearby = spots.filter((spot) => gapTo(view, spot) < BEYOND_VIEW);
+  const symbols = spots.filter((spot) => spot.place.isMarker && gapTo(view, spot) < BEYOND_VIEW + LONGEST_REACH);
   const rivals = symbols.filter(({ place }) => place.text);
   const taken = [...covered];
   const named = new Set();

@@ -43,12 +43,15 @@ export function footBoxes({ width, height }, renderer) {
   ];
 }
 
-/** What the chips, the note under them and the buttons cover. */
-export function controlBoxes(frame, { width, height }, { buttonCount, hasNote }) {
+/** The band that the chips take, with the note under them. */
+export const topControlsHeight = (frame, hasNote) => chipsBottom(frame) + (hasNote ? NOTE_HEIGHT : 0);
+
+/** What that band and the buttons cover. */
+export function controlBoxes({ width, height }, controlsHeight, buttonCount) {
   const { right, bottom, gap, size } = BUTTONS;
   const column = buttonCount * (size + gap) - gap;
   return [
-    { left: 0, top: 0, width, height: chipsBottom(frame) + (hasNote ? NOTE_HEIGHT : 0) },
+    { left: 0, top: 0, width, height: controlsHeight },
     { left: width - right - size, top: height - bottom - column, width: size, height: column },
   ];
 }

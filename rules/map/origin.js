@@ -4,7 +4,7 @@ import { findPlace } from './places.js';
 
 export const isPeak = (origin) => Boolean(origin) && findPeak(origin.id) === origin;
 
-export const isPosition = (value) => Math.abs(value?.lat) <= 90 && Math.abs(value?.lon) <= 180;
+const isPosition = (value) => [value?.lat, value?.lon].every(Number.isFinite);
 
 export const storedOrigin = (origin) => origin && { id: origin.id, lat: origin.lat, lon: origin.lon };
 
