@@ -14,15 +14,10 @@ export async function signIn(db, { email, language }, now) {
     climb_count: 0,
   };
   return db.transaction().execute(async (trx) => {
-    await trx
+    const { id } = await trx
       .insertInto('accounts')
       .values({ ...fresh, language: language ?? 'en' })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const { id } = await trx
-      .updateTable('accounts')
-      .set({ email, language })
-      .where('email', '=', email)
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, language }))
       .returning('id')
       .executeTakeFirstOrThrow();
     await trx
@@ -48,4 +43,9 @@ export function tokenLookup(db) {
 export const endToken = (db, token) => db.deleteFrom('tokens').where('hash', '=', tokenHash(token)).execute();
 
 export const profileOf = (db, userId) =>
-  db.selectFrom('accounts').select(['email', 'language', 'created_at']).where('id', '=', userId).executeTakeFirst();
+  db
+    .selectFrom('accounts')
+    .select(['email', 'language', 'created_at'])
+    .where('id', '=', userId)
+    .where('closed', '=', 0)
+    .executeTakeFirst();

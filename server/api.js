@@ -4,6 +4,7 @@ import { isTimestamp } from '../rules/days.js';
 import { SINGLE_BYTES } from '../rules/records/kinds.js';
 import { replyWithError } from './errors.js';
 import { accountRoutes } from './routes/account_routes.js';
+import { healthRoutes } from './routes/health_routes.js';
 import { signInRoutes } from './routes/sign_in_routes.js';
 import { webRoutes } from './routes/web_routes.js';
 
@@ -13,7 +14,7 @@ function proxiesToTrust(setting) {
   return Number.isInteger(hops) ? hops > 0 && ((_, hop) => hop < hops) : setting;
 }
 
-export async function buildApi({ db, sendCode, now = Date.now, trustProxy = '', webRoot }) {
+export async function buildApi({ db, sendCode, now = Date.now, trustProxy = 'false', webRoot, operatorContact }) {
   const app = Fastify({
     logger: { level: 'warn' },
     // Only failures are logged, so a logger per request would be wasted work.
@@ -28,22 +29,15 @@ export async function buildApi({ db, sendCode, now = Date.now, trustProxy = '', 
   });
   app.setErrorHandler(replyWithError);
 
-  // HTTP clients label an absent body in many ways, and the routes that need one say so themselves.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
+  // A body is JSON whatever its label says: `curl --data`, for one, calls it a form.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser('*', { parseAs: 'string' }, app.getDefaultJsonParser('error', 'error'));
 
   // Any origin is safe here: the credential is a bearer token, never a cookie.
   await app.register(cors, { methods: 'GET,POST,PUT,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
   await app.register(signInRoutes, { db, now, sendCode });
   await app.register(accountRoutes, { db, now });
-  await app.register(webRoutes, { webRoot });
-
-  app.get('/health', async () => {
-    await db.selectFrom('accounts').select('id').limit(1).execute();
-    return { status: 'ok' };
-  });
+  await app.register(healthRoutes, { db });
+  await app.register(webRoutes, { webRoot, operatorContact });
   return app;
 }

@@ -1,43 +1,24 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
+import { Migrator } from 'kysely';
+import { isPostgresTimeOut, openPostgres } from './databases/postgres.js';
+import { isSqliteBusy, openSqlite } from './databases/sqlite.js';
 import { migrations } from './migrations.js';
 
-function sqliteDialect(path) {
-  mkdirSync(dirname(path), { recursive: true });
-  const database = new Sqlite(path);
-  database.pragma('journal_mode = WAL');
-  // better-sqlite3's default in WAL mode acknowledges a commit before it is on disk.
-  database.pragma('synchronous = FULL');
-  database.pragma('secure_delete = ON');
-  // A longer log (40 MB) means that a busy page is copied back to the database far less often.
-  database.pragma('wal_autocheckpoint = 10000');
+export const LOCK_WAIT = 4000;
 
-  // Kysely prepares every query afresh. The server has a bounded set of query texts, so all can be kept.
-  const statements = new Map();
-  const prepare = database.prepare.bind(database);
-  database.prepare = (text) => statements.get(text) ?? statements.set(text, prepare(text)).get(text);
-  return new SqliteDialect({ database });
-}
+export const isTimeOut = (error) => isSqliteBusy(error) || isPostgresTimeOut(error);
 
-function postgresDialect(connectionString) {
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  // Unheard, a dropped connection would end the process. Its query fails by itself, and the pool opens another.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+async function migrate(db) {
+  const { error } = await new Migrator({ db, provider: { getMigrations: () => migrations } }).migrateToLatest();
+  if (error) throw error;
 }
 
 /**
- * Opens and migrates the database. Every transaction must begin with a write: that takes SQLite's write lock
- * or PostgreSQL's row lock, which is what lets one code path be safe on both.
+ * Opens and migrates the database. A transaction must begin by writing the row that it depends on, since PostgreSQL
+ * locks rows where SQLite locks the file. The result is a Kysely with two more functions:
+ * `lockOf(userId)` names the lock that a write to that account waits for, and
+ * `eraseDeletedText()` soon clears from the files what has been deleted, as far as the database allows.
  */
-export async function openDatabase(url) {
-  const db = new Kysely({ dialect: /^postgres(ql)?:\/\//.test(url) ? postgresDialect(url) : sqliteDialect(url) });
-  const { error } = await new Migrator({ db, provider: { getMigrations: () => migrations } }).migrateToLatest();
-  if (error) throw error;
-  return db;
+export function openDatabase(url) {
+  const open = /^postgres(ql)?:\/\//.test(url) ? openPostgres : openSqlite;
+  return open(url, { lockWait: LOCK_WAIT, migrate });
 }

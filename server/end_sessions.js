@@ -1,9 +1,9 @@
-// Run after restoring a backup. Every phone must then sign in again, which uploads what the backup lacks.
+// Signs everybody out, as after a leak. A phone keeps its diary, and shows it once its hiker has signed in again.
 import { openDatabase } from './database.js';
 import { readSettings } from './settings.js';
 
 const db = await openDatabase(readSettings().DATABASE_URL);
-await db.deleteFrom('codes').execute();
+await db.deleteFrom('sign_in_codes').execute();
 const { numDeletedRows } = await db.deleteFrom('tokens').executeTakeFirst();
 await db.destroy();
 console.log(`Sessions ended: ${numDeletedRows}`);

@@ -29,6 +29,7 @@ function writeQueries(db, kind) {
   return {
     lockAccount: preparedQuery((slot) =>
       account(slot)
+        .where('closed', '=', 0)
         .set(({ ref }) => ({ last_change: ref('last_change') }))
         .returning(tallies),
     ),
@@ -102,16 +103,22 @@ async function writeToAccount({ kind, trx, queries, now }, userId, batches) {
  */
 export function recordWriter(db, kind, now) {
   const queries = writeQueries(db, kind);
-  return groupCommit((batches) =>
-    db.transaction().execute(async (trx) => {
-      const results = new Map();
-      // A fixed order of locks keeps two server processes from deadlocking.
-      for (const userId of [...new Set(batches.map((batch) => batch.userId))].sort()) {
-        const ofAccount = batches.filter((batch) => batch.userId === userId);
-        const outcomes = await writeToAccount({ kind, trx, queries, now: now() }, userId, ofAccount);
-        ofAccount.forEach((batch, index) => results.set(batch, outcomes[index]));
-      }
-      return batches.map((batch) => results.get(batch));
-    }),
-  );
+
+  // Only SQLite, which has a single lock, puts several accounts in one group. So their order cannot deadlock.
+  async function writeGroup(trx, batches) {
+    const results = new Map();
+    for (const userId of new Set(batches.map((batch) => batch.userId))) {
+      const ofAccount = batches.filter((batch) => batch.userId === userId);
+      const outcomes = await writeToAccount({ kind, trx, queries, now: now() }, userId, ofAccount);
+      ofAccount.forEach((batch, index) => results.set(batch, outcomes[index]));
+    }
+    return batches.map((batch) => results.get(batch));
+  }
+
+  const enqueue = groupCommit(async (batches) => {
+    const results = await db.transaction().execute((trx) => writeGroup(trx, batches));
+    if (batches.some(({ writes }) => writes.some(({ record }) => record.deleted))) db.eraseDeletedText();
+    return results;
+  });
+  return (batch) => enqueue(batch, db.lockOf(batch.userId));
 }

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
 import { BATCH_BYTES, BATCH_RECORDS } from '../../rules/records/kinds.js';
 import { readWrite } from '../../rules/records/writes.js';
 import { Refusal } from '../errors.js';
@@ -12,8 +14,14 @@ const PULL = query({
   verify: { const: 'true' },
 });
 
-const malformed = (field) =>
-  Object.assign(new Refusal('invalid_request'), { message: `${field} is missing or malformed` });
+// The quickest setting, which leaves a page at about a sixth of its size.
+const COMPRESSION = {
+  globalDecompression: false,
+  zlibOptions: { level: 1 },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
+const malformed = (field) => new Refusal('invalid_request', { message: `${field} is missing or malformed` });
 
 /** The routes of one kind of record: a write, a batch of writes, and a pull. */
 export async function recordRoutes(app, { kind, db, now }) {
@@ -49,6 +57,8 @@ export async function recordRoutes(app, { kind, db, now }) {
     return reply.type('application/json').send(`{"results":[${results.join()}]}`);
   });
 
+  // Its hooks reach only the routes that follow, which keeps them off the writes.
+  await app.register(compress, COMPRESSION);
   app.get(`/${collection}`, { schema: PULL }, async ({ userId, query: { since, verify } }, reply) => {
     const page = await changesSince(db, kind, { userId, since: since ? Date.parse(since) : 0, verify });
     return reply.type('application/json').send(page);

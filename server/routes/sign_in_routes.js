@@ -1,8 +1,19 @@
+import { domainToASCII } from 'node:url';
+import punycode from 'punycode.js/punycode.js';
 import { codeDigits, LANGUAGES, parseEmail } from '../../rules/sign_in.js';
 import { languageOf, signIn } from '../accounts.js';
-import { newCode, redeemCode, storeCode } from '../codes.js';
+import { issueCode, redeemCode } from '../codes.js';
 import { Refusal } from '../errors.js';
-import { addressLimit, clientLimit, refund, spend } from '../rate_limits.js';
+import { blamesRecipient } from '../mailer.js';
+import { networksOf } from '../networks.js';
+import { countHit, takeBackHit } from '../rate_limits.js';
+import { codesForClient, codesToAddress, wrongTriesByClient } from '../sign_in_limits.js';
+import { waitAtMost } from '../wait_at_most.js';
+
+// The app waits 15 s for a reply. A slower letter goes on after it, and its code is stored already.
+const MAIL_WAIT = 10000;
+
+const OUT_OF_TRIES = { out_of_tries: true, message: 'code has had too many wrong tries; ask for a new one' };
 
 const bodyWith = (fields) => ({
   schema: {
@@ -14,36 +25,57 @@ const bodyWith = (fields) => ({
   },
 });
 
-function emailIn(body) {
+// Phones lack the full IDNA tables, by which a domain with, say, an invisible letter is a second name of another.
+function hasOneSpelling(domain) {
+  const encoded = punycode.toASCII(domain);
+  return encoded === domain || encoded === domainToASCII(domain);
+}
+
+function claimIn({ body, ip }) {
   const email = parseEmail(body.email);
-  if (!email) throw new Refusal('invalid_email');
-  return email;
+  if (!email || !hasOneSpelling(email.split('@')[1])) throw new Refusal('invalid_email');
+  return { email, networks: networksOf(ip) };
 }
 
 export async function signInRoutes(app, { db, now, sendCode }) {
-  app.post('/auth/code', bodyWith(['email']), async (request, reply) => {
-    const email = emailIn(request.body);
-    const language = request.body.language ?? (await languageOf(db, email)) ?? 'en';
-    const askedAt = now();
-    await spend(db, [addressLimit(email), clientLimit(request.ip)], askedAt);
+  const deliveries = new Set();
+  app.addHook('onClose', () => Promise.allSettled(deliveries));
 
-    const code = newCode();
+  async function deliver({ email, networks, language }) {
+    const askedAt = now();
+    const [ofAddress, ofClient] = [codesToAddress(email, networks), codesForClient(networks)];
+    await countHit(db, [...ofAddress, ...ofClient], askedAt);
+    const { code, confirm, withdraw } = await issueCode(db, { email, networks }, askedAt);
     try {
       await sendCode({ email, code, language });
     } catch (error) {
       // A mail server's own words can quote the message, so only its codes are logged.
-      request.log.error({ reason: error.code, status: error.responseCode }, 'Mail could not be sent');
-      // Our outage must not lock a hiker out for an hour. The code was never stored, so no guess is gained.
-      await refund(db, addressLimit(email), askedAt);
-      throw new Refusal('mail_unavailable');
+      app.log.error({ reason: error.code, step: error.command, status: error.responseCode }, 'Mail could not be sent');
+      const badAddress = blamesRecipient(error);
+      await withdraw();
+      // An outage costs nobody. A client that asks for letters to nowhere still uses up its own limit.
+      await takeBackHit(db, badAddress ? ofAddress : [...ofAddress, ...ofClient], askedAt);
+      throw new Refusal(badAddress ? 'undeliverable_email' : 'mail_unavailable');
     }
-    await storeCode(db, email, code, now());
+    await confirm();
+  }
+
+  app.post('/auth/code', bodyWith(['email']), async (request, reply) => {
+    const claim = claimIn(request);
+    const language = request.body.language ?? (await languageOf(db, claim.email)) ?? 'en';
+    const delivery = deliver({ ...claim, language }).finally(() => deliveries.delete(delivery));
+    deliveries.add(delivery);
+    await waitAtMost(MAIL_WAIT, delivery);
     return reply.code(204).send();
   });
 
-  app.post('/auth/verify', bodyWith(['email', 'code']), async ({ body }) => {
-    const email = emailIn(body);
-    if (!(await redeemCode(db, email, codeDigits(body.code), now()))) throw new Refusal('wrong_code');
-    return signIn(db, { email, language: body.language }, now());
+  app.post('/auth/verify', bodyWith(['email', 'code']), async (request) => {
+    const { email, networks } = claimIn(request);
+    const triedAt = now();
+    await countHit(db, wrongTriesByClient(networks), triedAt);
+    const verdict = await redeemCode(db, { email, networks, code: codeDigits(request.body.code) }, triedAt);
+    if (verdict !== 'right') throw new Refusal('wrong_code', verdict === 'out_of_tries' ? OUT_OF_TRIES : undefined);
+    await takeBackHit(db, wrongTriesByClient(networks), triedAt);
+    return signIn(db, { email, language: request.body.language }, now());
   });
 }

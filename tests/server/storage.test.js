@@ -55,7 +55,7 @@ test('health fails, and a write is not acknowledged, when the database does not 
   const hiker = await api.signIn();
   assert.equal((await api.call('GET', '/health')).status, 200);
   await api.db.schema.alterTable('accounts').renameTo('away').execute();
-  assert.equal((await api.call('GET', '/health')).status, 500);
+  assert.equal((await api.call('GET', '/health')).status, 503);
   assert.equal((await hiker.put(randomUUID())).status, 500);
   await api.db.schema.alterTable('away').renameTo('accounts').execute();
   assert.equal((await hiker.put(randomUUID())).status, 200);

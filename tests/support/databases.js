@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { scratchFolder } from './scratch.js';
 
@@ -18,4 +19,20 @@ export async function emptyDatabase() {
   await admin.query(`create database ${name}`);
   await admin.end();
   return Object.assign(new URL(POSTGRES), { pathname: name }).href;
+}
+
+/** Another program's connection to the database, until test `t` ends. Returns a function from SQL to its rows. */
+export async function outsider(t, url) {
+  if (POSTGRES) {
+    const client = new pg.Client(url);
+    await client.connect();
+    t.after(() => client.end());
+    return async (text) => (await client.query(text)).rows;
+  }
+  const database = new Sqlite(url);
+  t.after(() => database.close());
+  return async (text) => {
+    const statement = database.prepare(text);
+    return statement.reader ? statement.all() : statement.run();
+  };
 }

@@ -1,0 +1,89 @@
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
+
+const ERASE_DELAY = 250;
+
+export const isSqliteBusy = ({ code }) => /^SQLITE_BUSY/.test(code);
+
+/** SQLite's own wait for a lock would stop the whole process. This driver waits aside, and lets reads through. */
+class WaitingDriver extends SqliteDriver {
+  constructor(database, lockWait) {
+    super({ database });
+    Object.assign(this, { database, lockWait });
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => connection.executeQuery(query).catch((error) => this.retry(connection, query, error)),
+    };
+  }
+
+  async retry(connection, query, firstError) {
+    const deadline = performance.now() + this.lockWait;
+    let error = firstError;
+    while (isSqliteBusy(error) && !this.database.inTransaction && performance.now() < deadline) {
+      await super.releaseConnection();
+      await pause(1 + Math.random() * 20);
+      await super.acquireConnection();
+      try {
+        return await connection.executeQuery(query);
+      } catch (next) {
+        error = next;
+      }
+    }
+    throw error;
+  }
+
+  // The lock is taken before any work, while the connection can still be lent out.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+function openPrivately(path) {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  const database = new Sqlite(path);
+  // SQLite gives a new -wal or -shm file the mode of the database.
+  for (const file of [path, `${path}-wal`, `${path}-shm`].filter(existsSync)) chmodSync(file, 0o600);
+  return database;
+}
+
+/** The log keeps old copies of pages, deleted text included, until it is emptied. */
+function logEraser(db, database) {
+  let timer = null;
+  async function erase() {
+    timer = null;
+    const outcome = await sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => null);
+    // Another process, such as a backup, may still be reading the old pages.
+    if (outcome?.rows[0].busy !== 0) eraseSoon();
+  }
+  function eraseSoon() {
+    if (database.open) timer ??= setTimeout(erase, ERASE_DELAY).unref();
+  }
+  return eraseSoon;
+}
+
+export async function openSqlite(path, { lockWait, migrate }) {
+  const database = openPrivately(path);
+  database.pragma('journal_mode = WAL');
+  // better-sqlite3's default in WAL mode acknowledges a commit before it is on disk.
+  database.pragma('synchronous = FULL');
+  database.pragma('secure_delete = ON');
+  // A longer log (40 MB) means that a busy page is copied back to the database far less often.
+  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma('busy_timeout = 0');
+
+  // Kysely prepares every query afresh. The server has a bounded set of query texts, so all can be kept.
+  const statements = new Map();
+  const prepare = database.prepare.bind(database);
+  database.prepare = (text) => statements.get(text) ?? statements.set(text, prepare(text)).get(text);
+
+  const createDriver = () => new WaitingDriver(database, lockWait);
+  const db = new Kysely({ dialect: Object.assign(new SqliteDialect({ database }), { createDriver }) });
+  await migrate(db);
+  return Object.assign(db, { eraseDeletedText: logEraser(db, database), lockOf: () => 'database' });
+}

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { chmodSync, copyFileSync, readFileSync, statSync } from 'node:fs';
+import { describe, test } from 'node:test';
+import { emptyDatabase, onPostgres, outsider } from '../support/databases.js';
+import { eventually } from '../support/eventually.js';
+import { climbBody } from '../support/samples.js';
+import { startServer } from '../support/server_process.js';
+
+async function serverOn(t, DATABASE_URL) {
+  const server = await startServer({ DATABASE_URL });
+  t.after(() => server.stop('SIGKILL'));
+  return server;
+}
+
+const DELETED = { deleted: true, updated_at: '2026-07-02T00:00:00.000Z' };
+
+test('a huge account is gone at once to outsiders, stalls nobody, and is erased after a kill', async (t) => {
+  const database = await emptyDatabase();
+  const server = await serverOn(t, database);
+  const [leaver, stayer] = [await server.signIn(), await server.signIn()];
+  const run = await outsider(t, database);
+  await run(`with recursive series(n) as (select 1 union all select n + 1 from series where n < 50000)
+    insert into climbs select '${leaver.user_id}', 'id-' || n, n, '{"notes":"${'Secret '.repeat(20)}"}' from series`);
+  const left = async () =>
+    Number((await run(`select count(*) as n from climbs where user_id = '${leaver.user_id}'`))[0].n);
+
+  leaver.call('DELETE', '/account').catch(() => {});
+  await eventually(async () => assert.ok((await left()) < 50000));
+  const [written, pulled] = await Promise.all([stayer.put(randomUUID()), leaver.call('GET', '/climbs')]);
+  await server.stop('SIGKILL');
+  assert.deepEqual([written.status, pulled.data.error.code], [200, 'account_deleted']);
+  assert.ok((await left()) > 0);
+
+  const restarted = await serverOn(t, database);
+  assert.deepEqual(await (await restarted.signIn(leaver.email)).pullAll(), []);
+  await eventually(async () =>
+    assert.deepEqual(await run(`select * from accounts where id = '${leaver.user_id}'`), []),
+  );
+  assert.deepEqual([await left(), (await restarted.hiker(stayer).pullAll()).length], [0, 1]);
+});
+
+describe('SQLite’s files', { skip: onPostgres }, () => {
+  const filesOf = (database) => [database, `${database}-wal`, `${database}-shm`];
+  const foundIn = (database, pattern) =>
+    filesOf(database).flatMap((file) => readFileSync(file, 'latin1').match(pattern) ?? []);
+  const cleared = (database, pattern) => eventually(() => assert.deepEqual(foundIn(database, pattern), []));
+
+  test('soon hold nothing of a deleted climb’s notes, or of a deleted account', async (t) => {
+    const database = await emptyDatabase();
+    const server = await serverOn(t, database);
+    const [leaver, stayer] = [await server.signIn(), await server.signIn()];
+    const notesOf = (word, index) => `${word} `.repeat(1 + ((index * 37) % 200));
+    const climbs = Array.from({ length: 600 }, (_, index) => ({
+      id: randomUUID(),
+      ...climbBody({ notes: notesOf(index % 3 ? 'Public' : 'Secret', index) }),
+    }));
+    const write = (hiker, rows) => hiker.call('POST', '/climbs/batch', { climbs: rows });
+    for (let start = 0; start < climbs.length; start += 5) {
+      const some = climbs.slice(start, start + 5);
+      await Promise.all([
+        write(stayer, some),
+        write(
+          leaver,
+          some.map((climb) => ({ ...climb, notes: climb.notes.replace(/\w+/g, 'Leaving') })),
+        ),
+      ]);
+    }
+    assert.equal(new Set(foundIn(database, new RegExp(`Secret|Leaving|${leaver.email}`, 'g'))).size, 3);
+
+    await write(
+      stayer,
+      climbs.filter((_, index) => index % 3 === 0).map((climb) => ({ ...climb, ...DELETED })),
+    );
+    await cleared(database, /Secret/);
+    await leaver.call('DELETE', '/account');
+    await cleared(database, new RegExp(`Leaving|${leaver.email}`));
+  });
+
+  test('are cleared once a reader that held the old pages has finished', async (t) => {
+    const database = await emptyDatabase();
+    const hiker = await (await serverOn(t, database)).signIn();
+    const id = randomUUID();
+    await hiker.put(id, { notes: 'Secret' });
+    const run = await outsider(t, database);
+    await run('begin');
+    await run('select count(*) from climbs');
+    await hiker.put(id, DELETED);
+    await eventually(() => assert.ok(statSync(database).size > 4096));
+    await run('rollback');
+    await cleared(database, /Secret/);
+  });
+
+  test('are private to their owner, new or existing', async (t) => {
+    const [fresh, existing] = [await emptyDatabase(), await emptyDatabase()];
+    copyFileSync('tests/fixtures/server_format_1.db', existing);
+    await (await serverOn(t, existing)).stop('SIGKILL');
+    filesOf(existing).forEach((file) => chmodSync(file, 0o644));
+    for (const database of [fresh, existing]) {
+      await (await serverOn(t, database)).signIn();
+      assert.deepEqual(
+        filesOf(database).map((file) => statSync(file).mode & 0o777),
+        [0o600, 0o600, 0o600],
+      );
+    }
+  });
+
+  test('can be backed up with VACUUM INTO under steady writes', async (t) => {
+    const [database, backup] = [await emptyDatabase(), await emptyDatabase()];
+    const hiker = await (await serverOn(t, database)).signIn();
+    const statuses = [];
+    let isBackedUp = false;
+    const writing = (async () => {
+      while (!isBackedUp) statuses.push((await hiker.put(randomUUID())).status);
+    })();
+    await eventually(() => assert.ok(statuses.length >= 50));
+    await (
+      await outsider(t, database)
+    )(`vacuum into '${backup}'`);
+    isBackedUp = true;
+    await writing;
+    assert.deepEqual(new Set(statuses), new Set([200]));
+    assert.ok((await (await serverOn(t, backup)).hiker(hiker).pullAll()).length >= 50);
+  });
+});
