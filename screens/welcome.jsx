@@ -4,6 +4,7 @@ import { NoticeCard } from '../components/cards/notice_card';
 import { SignInCard } from '../components/cards/sign_in_card';
 import { Button } from '../components/controls/button';
 import { LanguageChoice } from '../components/controls/language_choice';
+import { PrivacyLink } from '../components/controls/privacy_link';
 import { AppText } from '../components/controls/app_text';
 import { RuledHeading } from '../components/layout/headings';
 import { Page, TabFrame } from '../components/layout/page';
@@ -35,6 +36,7 @@ export function WelcomeScreen({ route, navigation }) {
           <AppText kind="tiny" colour="muted" centred>
             {t('about.independent')}
           </AppText>
+          <PrivacyLink testID="welcome-privacy" />
         </Page>
       </TabFrame>
     </KeyboardAvoidingView>

@@ -8,18 +8,25 @@ import { TextField } from '../controls/field';
 import { AppText } from '../controls/app_text';
 import { surfaces, typeScale } from '../theme';
 
+function describe({ name, waitMs = 0 }, t) {
+  const minutes = Math.ceil(waitMs / 60000) || 1;
+  const wait =
+    minutes > 90 ? t('sign_in.hours', { count: Math.ceil(minutes / 60) }) : t('sign_in.minutes', { count: minutes });
+  return t(`sign_in.problems.${name}`, { wait });
+}
+
 export function SignInCard({ onSignedIn }) {
   const { t, language } = useWording();
   const form = useSignIn({ language, onSignedIn });
-  const problem = form.problem && t(`sign_in.problems.${form.problem.name}`, { count: form.problem.minutes });
-  const send = () => form.sendCode(() => form.sentTo && showToast(t('sign_in.sent_again')));
+  const problemOf = (field) => form.problem?.field === field && describe(form.problem, t);
+  const send = () => form.sendCode(() => form.sendsAgain && showToast(t('sign_in.sent_again')));
 
   return (
     <View style={styles.card}>
       <TextField
         testID="email-input"
         label={t('sign_in.email')}
-        problem={!form.sentTo && problem}
+        problem={problemOf('email')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -29,15 +36,15 @@ export function SignInCard({ onSignedIn }) {
         onChangeText={form.typeEmail}
         onSubmitEditing={send}
       />
-      {form.sentTo && (
+      {form.asksForCode && (
         <>
-          <AppText kind="small" colour="muted">
-            {t('sign_in.sent', { minutes: CODE_MINUTES })}
+          <AppText testID="code-sent-to" kind="small" colour="muted">
+            {t('sign_in.sent', { email: form.sentTo, minutes: CODE_MINUTES })}
           </AppText>
           <TextField
             testID="code-input"
             label={t('sign_in.code')}
-            problem={problem}
+            problem={problemOf('code')}
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
@@ -50,8 +57,8 @@ export function SignInCard({ onSignedIn }) {
       )}
       <Button
         testID="send-code"
-        kind={form.sentTo ? 'outline' : 'primary'}
-        label={t(form.sentTo ? 'sign_in.resend' : 'sign_in.send')}
+        kind={form.sendsAgain ? 'outline' : 'primary'}
+        label={t(form.sendsAgain ? 'sign_in.resend' : 'sign_in.send')}
         busy={form.busy}
         onPress={send}
       />
