@@ -13,6 +13,7 @@ import { findPeak } from '../rules/catalogue.js';
 import { openSheet } from '../state/overlays';
 import { account } from '../state/services';
 import { changeSetting } from '../state/settings';
+import { stopAwaitingCode } from '../state/use_sign_in';
 import { useWording } from '../state/use_wording';
 
 /** The first screen, and the one that a guest is sent to. `log` names the peak whose form they were after. */
@@ -20,7 +21,12 @@ export function WelcomeScreen({ route, navigation }) {
   const { t } = useWording();
   const ended = useStore(account.store, (state) => state.ended);
   const log = route.params?.log;
-  const browse = () => (route.name === 'SignIn' ? navigation.goBack() : changeSetting('guest', true));
+
+  function browse() {
+    stopAwaitingCode();
+    if (route.name === 'SignIn') navigation.goBack();
+    else changeSetting('guest', true);
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -18,10 +18,16 @@ function causeOf({ kind, code, details }, field) {
 const pendingSignIn = () => useSettings.getState().pending_sign_in;
 const keepPending = (pending) => changeSetting('pending_sign_in', pending);
 
-/** A phone may close the app while the hiker reads the mail, so the form comes back as it was. */
-function startingForm() {
+/** The address whose code has yet to be entered, if any: a phone may close the app while the hiker reads the mail. */
+export function awaitedAddress() {
   const pending = pendingSignIn();
-  const sentTo = pending && clock.now() < pending.until ? pending.email : null;
+  return pending && clock.now() < pending.until ? pending.email : null;
+}
+
+export const stopAwaitingCode = () => keepPending(null);
+
+function startingForm() {
+  const sentTo = awaitedAddress();
   return { email: sentTo ?? '', code: '', sentTo, asksForCode: Boolean(sentTo), problem: null, busy: false };
 }
 
@@ -70,7 +76,7 @@ export function useSignIn({ language, onSignedIn }) {
       'code',
       async () => {
         await account.signIn({ email: form.sentTo, code, language });
-        keepPending(null);
+        stopAwaitingCode();
         onSignedIn();
       },
       ({ kind }) => kind === 'unauthorized' && update({ code: '' }),
