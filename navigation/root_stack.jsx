@@ -5,6 +5,7 @@ import { Toast } from '../components/sheets/toast';
 import { Underlay } from '../components/sheets/underlay';
 import { colours, fonts } from '../components/theme';
 import { announceLanguage } from '../device/language';
+import { removeSharedFiles } from '../device/shared_files';
 import { findPeak } from '../rules/catalogue.js';
 import { WelcomeScreen } from '../screens/welcome';
 import { useSession } from '../state/diary_hooks';
@@ -54,6 +55,8 @@ const LINKING = {
 function Screens() {
   const { t, localText } = useWording();
   const isSignedIn = Boolean(useSession());
+  // An exported diary must not stay in the cache once its account has left the phone.
+  useEffect(() => void (isSignedIn || removeSharedFiles()), [isSignedIn]);
   const isGuest = useSettings((settings) => settings.guest);
   const bare = { headerShown: false, title: t('app.name') };
   const peakTitle = ({ route }) => ({ title: localText(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AboutCard } from '../components/cards/about_card';
 import { AccountCard } from '../components/cards/account_card';
+import { ExportCard } from '../components/cards/export_card';
 import { InvitationCard } from '../components/cards/invitation_card';
 import { LanguageChoice } from '../components/controls/language_choice';
 import { AppText } from '../components/controls/app_text';
@@ -22,6 +23,8 @@ export function SettingsScreen() {
           <LanguageChoice />
           <AppText kind="paragraph">{t('settings.units')}</AppText>
         </View>
+        {session && <SectionHeading>{t('tabs.diary')}</SectionHeading>}
+        {session && <ExportCard diary={session.diary} />}
         <SectionHeading>{t('settings.account')}</SectionHeading>
         {session ? <AccountCard session={session} /> : <InvitationCard />}
         <SectionHeading>{t('about.title')}</SectionHeading>

@@ -27,3 +27,11 @@ for (const path of ['/', '/sign-in', '/welcome']) {
     await find('peak-search').waitFor();
   });
 }
+
+browserTest('a guest who opens Add many is asked to sign in, and then finds the paste box', async (world) => {
+  const { tap, find, signIn } = await world.openPhone({ path: '/add-many' });
+  await tap('continue-guest');
+  await tap('sign-in');
+  await signIn();
+  await find('many-text').waitFor();
+});
