@@ -31,6 +31,9 @@ export const typeScale = {
 /** Beside a picture on a small phone, the longest peak name fits its line up to this size. */
 export const CARD_NAME_SCALE = 1.6;
 
+/** Text that does not scroll away stops at this size, or it would leave the rest of a small screen no room. */
+export const PINNED_SCALE = 1.3;
+
 export const GUTTER = 16;
 export const TOUCH = 44;
 export const COLUMN_WIDTH = 520;

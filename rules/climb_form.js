@@ -14,8 +14,8 @@ const joinNotes = (...texts) =>
 export function typedInto(before, after) {
   if (before === '') return after;
   if (after.startsWith(before)) return after.slice(before.length).trimStart();
-  const [old, now] = [before, after].map((text) => text.match(/\s+|\S+/g) ?? []);
   if (before.startsWith(after)) return '';
+  const [old, now] = [before, after].map((text) => text.match(/\s+|\S+/g));
   while (old.length > 0 && old[0] === now[0]) [old, now].forEach((words) => words.shift());
   while (old.length > 0 && old.at(-1) === now.at(-1)) [old, now].forEach((words) => words.pop());
   return now.join('').trim();
@@ -87,7 +87,9 @@ export function draftOf(form, diary, at) {
     return Object.keys(edit.changes).length > 0 || edit.dismissed.length > 0 ? { ...edit, at } : null;
   }
   if (Object.keys(form.touched).length === 0) return form.found;
-  const { id, peak_id, ...changes } = climbOf(form, diary);
+  const { id: formId, peak_id, ...changes } = climbOf(form, diary);
+  // Another tab may have saved this draft, and what is typed here is then a climb of its own.
+  const id = diary.rows.has(formId) ? undefined : formId;
   if (changes.notes.trim() !== '' || !isSameDate(changes, form.date)) return { id, changes, at };
   // With only its peak chosen, a draft has no day to keep.
   return form.touched.peak_id ? { id, changes: {}, at } : null;

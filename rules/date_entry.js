@@ -21,11 +21,18 @@ export function dateFromParts(parts, date_precision) {
   return { climbed_on, date_precision };
 }
 
-/** What is known of `date`, and the rest from `earlier` parts as long as they describe the same time. */
-export function fullestParts(date, earlier) {
-  const parts = enteredParts(date);
-  const agrees = parts.slice(0, PARTS_NEEDED[precisionOf(date)]).every((part, index) => part === earlier[index]);
-  return agrees ? earlier : parts;
+/**
+ * Changes a date's precision. It returns the new `date`, and the `parts` to pass as `earlier` next time: they fill a
+ * finer date again as long as they describe the same time. Any other part is left for the hiker to give.
+ */
+export function withPrecision(date, precision, { earlier, today }) {
+  const entered = enteredParts(date);
+  const isDayEntry = precisionOf(date) === 'day';
+  const agrees = entered.every((part, index) => part === '' || part === earlier[index]);
+  const parts = agrees && !isDayEntry ? earlier : entered;
+  // Today is only where a form starts. Its month would follow the hiker into any year that they type.
+  const isUnchosen = precision === 'month' && parts.join('-') === today;
+  return { date: dateFromParts(isUnchosen ? [parts[0], '', ''] : parts, precision), parts };
 }
 
 /** Where a calendar opens for a day that is not wholly known. */

@@ -14,3 +14,9 @@ export const closeDialog = () => useOverlays.setState({ dialog: null });
 export const closeOverlays = () => useOverlays.setState({ sheet: null, dialog: null });
 export const hideToast = () => useOverlays.setState({ toast: null });
 export const withdrawToastAction = () => void (useOverlays.getState().toast?.action && hideToast());
+
+/** Returns a function that closes the sheet that is open now, and leaves alone one that has replaced it since. */
+export function closerOfOpenSheet() {
+  const { sheet } = useOverlays.getState();
+  return () => void (useOverlays.getState().sheet === sheet && closeOverlays());
+}

@@ -56,6 +56,8 @@ export function useClimbEditor({ peakId, climbId, onSummit }) {
   const repeats = useDiary(({ climbs }) => !problems.day && isRepeat(climbs, climb));
 
   function show(next) {
+    // What is being saved stands still, or the form would show text that the save does not hold.
+    if (busy.current) return;
     keepDraftOf(diary, next);
     setForm(next);
   }
@@ -70,7 +72,7 @@ export function useClimbEditor({ peakId, climbId, onSummit }) {
 
   function choosePeak(peak_id) {
     if (climbId) return change({ peak_id });
-    if (peak_id === form.peakId) return;
+    if (peak_id === form.peakId || busy.current) return;
     show(moveForm(form, current(), { id: newId(), peakId: peak_id }));
     // Second, so that a kill between the two writes leaves the notes twice rather than nowhere.
     if (form.peakId) diary.keepDraft(form.name, form.found);

@@ -6,12 +6,12 @@ import { AppText } from './app_text';
 
 const INKS = { primary: 'white', outline: 'navy', danger: 'white', dangerOutline: 'darkRed', link: 'navy' };
 
-export function Button({ label, icon, kind = 'primary', busy, style, ...rest }) {
+export function Button({ label, icon, kind = 'primary', busy, maxScale, style, ...rest }) {
   return (
     <Tappable aria-label={label} aria-busy={busy} style={[styles.button, styles[kind], style]} {...rest}>
       {busy && <ActivityIndicator aria-hidden color={colours[INKS[kind]]} />}
       {icon && <Icon shape={icon} size={17} colour={INKS[kind]} />}
-      <AppText kind="strong" colour={INKS[kind]} centred style={styles.label}>
+      <AppText kind="strong" colour={INKS[kind]} centred maxScale={maxScale} style={styles.label}>
         {label}
       </AppText>
     </Tappable>

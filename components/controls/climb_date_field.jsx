@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { precisionOf, PRECISIONS } from '../../rules/climb_date.js';
-import { dateFromParts, enteredParts, fullestParts, nearestDay } from '../../rules/date_entry.js';
-import { dayBefore } from '../../rules/days.js';
+import { dateFromParts, enteredParts, nearestDay, withPrecision } from '../../rules/date_entry.js';
+import { dayBefore, isDay } from '../../rules/days.js';
 import { useWording } from '../../state/use_wording';
 import { AppText } from './app_text';
 import { ChipChoice } from './chip';
@@ -52,7 +52,7 @@ function YearEntry({ value, invalid, onChange }) {
       ref={box}
       testID="climb-year"
       aria-label={t('precision.year')}
-      invalid={invalid}
+      invalid={invalid && (year.length < 4 || isDay(value.climbed_on))}
       placeholder={t('climb.year_hint')}
       inputMode="numeric"
       autoComplete="off"
@@ -103,9 +103,9 @@ export function ClimbDateField({ value, onChange, today, problem, invalid = Bool
 
   function choosePrecision(chosen) {
     if (chosen === precision) return;
-    const parts = fullestParts(value, earlier);
+    const { date, parts } = withPrecision(value, chosen, { earlier, today });
     setEarlier(parts);
-    onChange(dateFromParts(parts, chosen));
+    onChange(date);
   }
 
   const entry = { value, today, invalid, onChange };

@@ -5,11 +5,11 @@ import { AppText } from './app_text';
 
 export const TEXT_INSET = { paddingHorizontal: 12, paddingVertical: 10 };
 
-export function Problem({ children }) {
+export function Problem({ maxScale, children }) {
   // Only a browser speaks an alert by itself.
   useEffect(() => void AccessibilityInfo.announceForAccessibility(children), [children]);
   return (
-    <AppText role="alert" kind="smallStrong" colour="darkRed">
+    <AppText role="alert" kind="smallStrong" colour="darkRed" maxScale={maxScale}>
       {children}
     </AppText>
   );

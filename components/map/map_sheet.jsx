@@ -11,7 +11,6 @@ import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { Drawer } from '../sheets/drawer';
-import { MENDED_DRAGGING } from './mended_dragging';
 import { NearList } from './near_list';
 import { PeakSummary } from './peak_summary';
 import { PileList } from './pile_list';
@@ -73,7 +72,6 @@ export function MapSheet() {
       snapPoints={heights}
       index={stop}
       onChange={(index) => index >= 0 && navigation.isFocused() && map.setStop(index)}
-      {...MENDED_DRAGGING}
       animatedPosition={top}
       animateOnMount={false}
       enableDynamicSizing={false}

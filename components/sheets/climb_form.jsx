@@ -11,30 +11,45 @@ import { ClimbDateField, dateProblemKey } from '../controls/climb_date_field';
 import { Field, Problem } from '../controls/field';
 import { NotesField } from '../controls/notes_field';
 import { PickerButton } from '../controls/picker_button';
+import { PINNED_SCALE } from '../theme';
 import { SheetFields, SheetFooter } from './sheet';
 
 /** Save, with the reason why it is disabled or has failed. Neither scrolls out of view. */
 function Actions({ editor, onSave, onSaveAnother, onDelete }) {
   const { t } = useWording();
   const { climb, problems, canSave } = editor;
+  const reasons = [
+    problems.day && dateProblemKey(problems.day, climb),
+    problems.notes && `problems.${problems.notes}`,
+    editor.failed && 'climb.failed',
+  ];
+  const saving = { disabled: !canSave, maxScale: PINNED_SCALE };
   return (
     <SheetFooter>
-      {problems.day && <Problem>{t(dateProblemKey(problems.day, climb))}</Problem>}
-      {problems.notes && <Problem>{t(`problems.${problems.notes}`)}</Problem>}
-      {editor.failed && <Problem>{t('climb.failed')}</Problem>}
-      <ButtonRow>
-        <Button testID="climb-save" label={t('climb.save')} disabled={!canSave} onPress={onSave} />
+      {reasons.filter(Boolean).map((key) => (
+        <Problem key={key} maxScale={PINNED_SCALE}>
+          {t(key)}
+        </Problem>
+      ))}
+      <ButtonRow led>
+        <Button testID="climb-save" label={t('climb.save')} onPress={onSave} {...saving} />
         {!editor.isEdit && (
           <Button
             testID="climb-save-another"
             kind="outline"
             label={t('climb.save_another')}
-            disabled={!canSave}
             onPress={onSaveAnother}
+            {...saving}
           />
         )}
         {editor.stored?.deleted === false && (
-          <Button testID="climb-delete" kind="dangerOutline" label={t('climb.delete')} onPress={onDelete} />
+          <Button
+            testID="climb-delete"
+            kind="dangerOutline"
+            label={t('climb.delete')}
+            maxScale={PINNED_SCALE}
+            onPress={onDelete}
+          />
         )}
       </ButtonRow>
     </SheetFooter>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { findPeak } from '../../rules/catalogue.js';
-import { closeOverlays, openDialog, openSheet, showToast } from '../../state/overlays';
+import { closeOverlays, closerOfOpenSheet, openDialog, openSheet, showToast } from '../../state/overlays';
 import { useClimbEditor } from '../../state/use_climb_editor';
 import { useWording } from '../../state/use_wording';
 import { ClimbForm } from './climb_form';
@@ -25,17 +25,19 @@ export function ClimbSheet({ peakId, climbId, onSummit }) {
       next();
     });
 
+  const removeThen = (next) =>
+    editor.remove(() => {
+      showToast(t('climb.deleted'));
+      next();
+    });
+
   const askToDelete = () =>
     openDialog('confirm', {
       title: t('climb.delete_title'),
       subject: `${peakOf(stored)} · ${climbDate(stored)}`,
       text: t('climb.delete_text'),
       label: t('climb.delete'),
-      onConfirm: () =>
-        editor.remove(() => {
-          showToast(t('climb.deleted'));
-          closeOverlays();
-        }),
+      onConfirm: () => removeThen(closerOfOpenSheet()),
     });
 
   /** The toast outlives the sheet, so Undo opens the form again. */
@@ -67,7 +69,7 @@ export function ClimbSheet({ peakId, climbId, onSummit }) {
           onChangePeak={() => setChangingPeak(true)}
           onDiscard={() => offerUndo(t('climb.discarded'), editor.discardDraft())}
           onSettleRival={(rival, choice) => offerUndo(t(`rival.after_${choice}`), editor.settleRival(rival, choice))}
-          onSave={() => saveThen(closeOverlays)}
+          onSave={() => saveThen(closerOfOpenSheet())}
           onSaveAnother={() => saveThen(editor.startAnother)}
           onDelete={askToDelete}
         />

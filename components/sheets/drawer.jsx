@@ -2,11 +2,10 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../controls/app_text';
-import { colours, GUTTER, surfaces, TOUCH } from '../theme';
+import { colours, GUTTER, PINNED_SCALE, surfaces, TOUCH } from '../theme';
+import { MENDED_DRAGGING } from './mended_dragging';
 
 const MOTION = { duration: 220 };
-// Any larger, and the header would leave the content no room.
-const HEADER_SCALE = 1.3;
 
 // The library takes a component, not an element, for the part that drags; the context gives it the current header.
 const HeaderContext = createContext(null);
@@ -25,11 +24,11 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} kind="title" maxScale={HEADER_SCALE}>
+          <AppText role="heading" aria-level={2} kind="title" maxScale={PINNED_SCALE}>
             {title}
           </AppText>
           {line && (
-            <AppText kind="small" colour="muted" maxScale={HEADER_SCALE}>
+            <AppText kind="small" colour="muted" maxScale={PINNED_SCALE}>
               {line}
             </AppText>
           )}
@@ -52,6 +51,7 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
         handleComponent={Handle}
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        {...MENDED_DRAGGING}
         {...rest}
       />
     </HeaderContext>

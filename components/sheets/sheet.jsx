@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { FollowingScroll } from '../controls/kept_in_view';
-import { CLIP, GUTTER } from '../theme';
+import { CLIP, GUTTER, TOUCH } from '../theme';
 import { Drawer } from './drawer';
 import { Layer } from './layer';
 import { ToastSlot } from './toast';
@@ -35,7 +35,8 @@ export function Sheet({ title, tall, onClose, onBack = onClose, children }) {
   const sheetHeight = Math.min(room, headerHeight + contentHeight);
   const paddingBottom = room < CRAMPED_HEIGHT ? 8 : insets.bottom + 12;
   // A toast goes above the sheet if it fits there, and otherwise just over the buttons: never on the title.
-  const toastPlace = room - sheetHeight >= toastHeight ? { top: 0 } : { bottom: paddingBottom + footerHeight };
+  const toastPlace =
+    room - sheetHeight >= Math.max(toastHeight, TOUCH) ? { top: 0 } : { bottom: paddingBottom + footerHeight };
 
   return (
     <Layer label={title} onClose={onClose} onBack={onBack}>
@@ -56,6 +57,7 @@ export function Sheet({ title, tall, onClose, onBack = onClose, children }) {
             onClose={onClose}
           >
             <View
+              testID="sheet-body"
               onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
               style={[styles.body, tall ? { height } : { maxHeight: height }, { paddingBottom }]}
             >

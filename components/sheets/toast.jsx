@@ -5,12 +5,10 @@ import { useSession } from '../../state/diary_hooks';
 import { hideToast, useOverlays, withdrawToastAction } from '../../state/overlays';
 import { AppText } from '../controls/app_text';
 import { Tappable } from '../controls/tappable';
-import { colours, GUTTER, surfaces } from '../theme';
+import { colours, GUTTER, PINNED_SCALE, surfaces } from '../theme';
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 10000;
-// Any larger, and it would hide much of a small screen.
-const LARGEST_SCALE = 1.3;
 
 function ToastAction({ label, onPress, testID = 'toast-action' }) {
   function press() {
@@ -19,7 +17,7 @@ function ToastAction({ label, onPress, testID = 'toast-action' }) {
   }
   return (
     <Tappable testID={testID} onPress={press} style={styles.action}>
-      <AppText kind="strong" colour="amber" maxScale={LARGEST_SCALE}>
+      <AppText kind="strong" colour="amber" maxScale={PINNED_SCALE}>
         {label}
       </AppText>
     </Tappable>
@@ -27,14 +25,14 @@ function ToastAction({ label, onPress, testID = 'toast-action' }) {
 }
 
 /** Draws the current toast, if there is one. Only its action takes taps. */
-export function ToastSlot({ style, onLayout }) {
+export function ToastSlot({ isEmpty, style, onLayout }) {
   const toast = useOverlays((overlays) => overlays.toast);
   return (
-    <View role="status" onLayout={onLayout} style={[styles.slot, style]}>
-      {toast && (
+    <View testID="toast-slot" role="status" onLayout={onLayout} style={[styles.slot, style]}>
+      {toast && !isEmpty && (
         <View testID="toast" style={styles.toast}>
           <View style={styles.message}>
-            <AppText kind="strong" colour="white" centred={!toast.action} maxScale={LARGEST_SCALE}>
+            <AppText kind="strong" colour="white" centred={!toast.action} maxScale={PINNED_SCALE}>
               {toast.text}
             </AppText>
           </View>
@@ -67,7 +65,8 @@ export function Toast() {
   // An action belongs to the account that it was offered to.
   useEffect(() => withdrawToastAction, [session]);
 
-  return isCovered ? null : <ToastSlot style={{ top: top + 8 }} />;
+  // The slot stays, as a browser speaks only what enters a status that is already there.
+  return <ToastSlot isEmpty={isCovered} style={{ top: top + 8 }} />;
 }
 
 const styles = StyleSheet.create({

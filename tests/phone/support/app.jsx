@@ -59,7 +59,7 @@ export async function launch() {
   const { default: App } = require('../../../App');
   for (const store of appStores) store.setState(store.getInitialState(), true);
   render(<App />);
-  await screen.findByTestId(/^(tab-home|email-input)$/);
+  await screen.findAllByTestId(/^(tab-home|email-input|unlock-close)$/);
 }
 
 export async function restart() {
