@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { capped, colours, typeScale } from '../theme';
 
 /**
@@ -6,13 +6,17 @@ import { capped, colours, typeScale } from '../theme';
  * text size, up to `maxScale` where it cannot scroll.
  */
 export function AppText({ kind = 'body', colour = 'ink', centred, maxScale, style, ...rest }) {
-  const type = typeScale[kind];
-  const limit = maxScale && { fontSize: capped(type.fontSize, maxScale) };
+  const limit = maxScale && { fontSize: capped(typeScale[kind].fontSize, maxScale) };
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
-      style={[type, limit, { color: colours[colour] }, centred && { textAlign: 'center' }, style]}
+      style={[kinds[kind], inks[colour], centred && styles.centred, limit, style]}
       {...rest}
     />
   );
 }
+
+// Made once: a browser turns these into classes, where a plain object is worked out again for every text.
+const kinds = StyleSheet.create(typeScale);
+const inks = StyleSheet.create(Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
