@@ -16,7 +16,8 @@ export function AccountCard({ session }) {
   function askToSignOut() {
     const count = session.diary.unsyncedCount();
     // The phone may think that it is online on a hut's Wi-Fi; a failing sync knows better.
-    const isCutOff = !useLaunch.getState().online || session.sync.store.getState().failure;
+    const isCutOff =
+      !useLaunch.getState().online || ['unreachable', 'failed'].includes(session.sync.store.getState().failure);
     const warnings = [count > 0 && t('account.unsynced', { count }), isCutOff && t('account.offline_sign_out')];
     if (!warnings.some(Boolean)) return signOut();
     openDialog('confirm', {

@@ -58,10 +58,10 @@ export function createWording(language) {
     moment: (at, today) => (localDay(at) === today ? localTime(at) : `${day(localDay(at))}, ${localTime(at)}`),
 
     /** How far a peak is, and which way. */
-    distanceAndPoint: (from, peak) => ({
-      distance: km(distanceKm(from, peak)),
-      point: t(`compass.${compassPoint(from, peak)}`),
-    }),
+    distanceAndPoint: (from, peak) => {
+      const point = compassPoint(from, peak);
+      return { distance: km(distanceKm(from, peak)), point: point ? t(`compass.${point}`) : '' };
+    },
 
     /** Tells apart the two peaks that share a name. */
     fullName(peak) {

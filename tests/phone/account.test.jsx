@@ -107,7 +107,7 @@ test('sign-out warns of an unsynced climb, and loses none', async () => {
   await log('ruy');
   await tap('tab-settings');
   await tap('sign-out');
-  expect(screen.getByText(/^1 climb is not synced yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 change is not synced yet/)).toBeOnTheScreen();
   await tap('dialog-confirm');
   await setOnline(true);
   await signIn(hiker.email);
@@ -169,4 +169,30 @@ test('check 11: the card shows 3/39 and 7 %, is drawn 1080 pixels wide and share
   captureRef.mockRejectedValueOnce(new Error('Out of memory'));
   await tap('share');
   expect(screen.getByTestId('toast')).toHaveTextContent('Could not create card');
+});
+
+test('with no signal, signing out asks first', async () => {
+  await launchSignedIn();
+  await tap('tab-settings');
+  await setOnline(false);
+  await tap('sign-out');
+  expect(screen.getByText(/^Signing in again needs a connection/)).toBeOnTheScreen();
+  await tap('dialog-cancel');
+  expect(screen.getByTestId('sign-out')).toBeOnTheScreen();
+});
+
+test('an account that was deleted elsewhere is wiped, and the phone says so', async () => {
+  const hiker = await launchSignedIn(['ruy']);
+  await hiker.call('DELETE', '/account');
+  await leaveAndReturn();
+  expect(await screen.findByText('Your account and diary have been deleted.')).toBeOnTheScreen();
+  expect(await diaryKeys()).toEqual([]);
+});
+
+test('a diary of a newer format is not shown as empty', async () => {
+  const { user_id } = await launchSignedIn(['ruy']);
+  await AsyncStorage.setItem(`account/${user_id}/climb/new`, '{"format":99,"value":{}}');
+  await restart();
+  expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  expect(screen.queryByText('0/39')).toBeNull();
 });
