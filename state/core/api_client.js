@@ -11,9 +11,9 @@ const FAILURE_KINDS = { 400: 'refused', 409: 'refused', 413: 'refused', 401: 'un
  * `refused` (sending it again cannot help), `throttled` or `failed`.
  */
 class ApiFailure extends Error {
-  constructor(kind, { code, retryAfterMs = 0 } = {}) {
+  constructor(kind, { code, details, retryAfterMs = 0 } = {}) {
     super(code ?? kind);
-    Object.assign(this, { kind, code, retryAfterMs });
+    Object.assign(this, { kind, code, details, retryAfterMs });
   }
 }
 
@@ -36,7 +36,7 @@ export function createApiClient({ baseURL, sendRequest }) {
     const code = reply?.data?.error?.code;
     if (typeof code !== 'string') throw new ApiFailure('unreachable');
     const retryAfterMs = Number(reply.headers['retry-after']) * 1000 || 0;
-    throw new ApiFailure(FAILURE_KINDS[reply.status] ?? 'failed', { code, retryAfterMs });
+    throw new ApiFailure(FAILURE_KINDS[reply.status] ?? 'failed', { code, details: reply.data.error, retryAfterMs });
   }
 
   return {

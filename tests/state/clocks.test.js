@@ -64,3 +64,15 @@ test('a row that a program stamps in year 9999 can be edited and deleted, and it
   await syncAll(b, a);
   assert.deepEqual(a.notes(), []);
 });
+
+test('a clock that is set back in the middle of a sync loses no edit', async (t) => {
+  const { a, b, id } = await twoPhonesWithClimb(t);
+  await a.edit(id, { climbed_on: '2026-07-02' });
+  a.intercept = (_, send) => {
+    a.intercept = null;
+    return send().finally(() => (a.clock.time -= 365 * DAY));
+  };
+  await a.sync();
+  await b.sync();
+  assert.equal(b.row(id).climbed_on, '2026-07-02');
+});
