@@ -4,7 +4,7 @@ import { faMedal } from '@fortawesome/free-solid-svg-icons/faMedal';
 import { faMountain } from '@fortawesome/free-solid-svg-icons/faMountain';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { useNavigation } from '@react-navigation/native';
-import { showOnly } from '../../state/peak_filters';
+import { setDiaryQuery, showOnly } from '../../state/peak_filters';
 import { useWording } from '../../state/use_wording';
 import { TileCard, TileGrid } from './tile_card';
 
@@ -16,12 +16,16 @@ export function HomeTiles() {
     showOnly({});
     navigation.navigate('Peaks');
   }
+  function openWholeDiary() {
+    setDiaryQuery('');
+    navigation.navigate('Diary');
+  }
   return (
     <>
       <TileGrid>
         <TileCard testID="open-peaks" icon={faMountain} label={t('tabs.peaks')} onPress={openAllPeaks} />
         <TileCard testID="open-map" icon={faMapLocationDot} label={t('tabs.map')} onPress={open('Map')} />
-        <TileCard testID="open-diary" icon={faBook} label={t('tabs.diary')} onPress={open('Diary')} />
+        <TileCard testID="open-diary" icon={faBook} label={t('tabs.diary')} onPress={openWholeDiary} />
         <TileCard testID="open-achievements" icon={faMedal} label={t('badges.title')} onPress={open('Achievements')} />
       </TileGrid>
       <TileCard

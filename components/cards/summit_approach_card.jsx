@@ -84,7 +84,7 @@ function Approach({ compact }) {
           <AppText kind="small" colour="muted">
             {t('approach.to_summit', { peak: hasNamesake(peak) ? fullName(peak) : localText(peak, 'name') })}
           </AppText>
-          <AppText testID="summit-distance" kind={compact ? 'name' : 'display'} maxScale={1.6}>
+          <AppText testID="summit-distance" kind={compact ? 'name' : 'title'} maxScale={1.6}>
             {distanceInWords(approach.metres, wording)}
             {direction && <AppText kind="strong" maxScale={1.6}>{` ${t(`bearing.${direction.point}`)}`}</AppText>}
           </AppText>

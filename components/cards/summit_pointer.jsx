@@ -1,7 +1,7 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { faPersonHiking } from '@fortawesome/free-solid-svg-icons/faPersonHiking';
 import { StyleSheet, View } from 'react-native';
 import { useHeading } from '../../state/approach_hooks';
 import { useWording } from '../../state/use_wording';
@@ -55,7 +55,7 @@ export function SummitPointer({ approach, size }) {
   const sign = isAtTop ? (
     <Sign size={size} shape={faFlag} ink="greenInk" fill="paleGreen" />
   ) : (
-    <Sign size={size} shape={faLocationCrosshairs} />
+    <Sign size={size} shape={faPersonHiking} />
   );
   return direction ? <Arrow size={size} bearing={direction.degrees} fallback={sign} /> : sign;
 }

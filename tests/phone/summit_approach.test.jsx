@@ -134,6 +134,6 @@ test('the map shows the same card, in Bulgarian too', async () => {
   await tap('tab-map');
   await act(async () => layOut(screen.getByTestId('map-screen'), 390, 700));
   await screen.findByTestId('near-list');
-  await reads(/Черни връх.*40 м на\sсевер.*на върха или съвсем близо/);
+  await reads(/Черни връх.*40 м на\sсевер.*На върха сте или съвсем близо/);
   await compassWatches(1);
 });
