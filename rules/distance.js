@@ -29,7 +29,8 @@ export const compassPoint = (from, to) =>
   distanceKm(from, to) < LEAST_SHOWN_KM ? null : pointOfBearing(bearingDegrees(from, to));
 
 export function byDistance(peaks, origin) {
-  return [...peaks].sort((a, b) => distanceKm(origin, a) - distanceKm(origin, b));
+  const measured = peaks.map((peak) => ({ peak, km: distanceKm(origin, peak) }));
+  return measured.sort((a, b) => a.km - b.km).map(({ peak }) => peak);
 }
 
 /** A fix this vague cannot tell whether the hiker is near a summit. */

@@ -26,12 +26,7 @@ function DistanceFact({ peak }) {
   const fix = useFix();
   const isLive = useFixIsLive();
   if (!fix) return null;
-  return (
-    <Fact
-      label={t(isLive ? 'peak.from_you' : 'peak.from_last_fix')}
-      value={t('peak.way', distanceAndPoint(fix, peak))}
-    />
-  );
+  return <Fact label={t(isLive ? 'peak.from_you' : 'peak.from_last_fix')} value={distanceAndPoint(fix, peak).way} />;
 }
 
 /** A peak's table of facts. */
