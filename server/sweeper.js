@@ -4,10 +4,11 @@ const SWEEP_INTERVAL = 60 * 1000;
 
 /** Removes what should no longer be kept: expired codes and counts, and what a killed process left of an account. */
 export async function sweep(db, now, signal) {
-  for (const table of ['sign_in_codes', 'rate_limits'])
-    await db.deleteFrom(table).where('expires_at', '<', now).execute();
+  const removeExpired = (table) => db.deleteFrom(table).where('expires_at', '<', now).executeTakeFirst();
+  await removeExpired('rate_limits');
+  // A code's row holds an address.
+  if ((await removeExpired('sign_in_codes')).numDeletedRows > 0) db.eraseDeletedText();
   await eraseClosedAccounts(db, signal);
-  db.eraseDeletedText();
 }
 
 /** Sweeps now and every minute. Returns a function that stops it. */

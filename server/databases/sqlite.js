@@ -2,9 +2,8 @@ import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
-
-const ERASE_DELAY = 250;
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { sqliteEraser } from './sqlite_eraser.js';
 
 export const isSqliteBusy = ({ code }) => /^SQLITE_BUSY/.test(code);
 
@@ -52,21 +51,6 @@ function openPrivately(path) {
   return database;
 }
 
-/** The log keeps old copies of pages, deleted text included, until it is emptied. */
-function logEraser(db, database) {
-  let timer = null;
-  async function erase() {
-    timer = null;
-    const outcome = await sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => null);
-    // Another process, such as a backup, may still be reading the old pages.
-    if (outcome?.rows[0].busy !== 0) eraseSoon();
-  }
-  function eraseSoon() {
-    if (database.open) timer ??= setTimeout(erase, ERASE_DELAY).unref();
-  }
-  return eraseSoon;
-}
-
 export async function openSqlite(path, { lockWait, migrate }) {
   const database = openPrivately(path);
   database.pragma('journal_mode = WAL');
@@ -85,5 +69,8 @@ export async function openSqlite(path, { lockWait, migrate }) {
   const createDriver = () => new WaitingDriver(database, lockWait);
   const db = new Kysely({ dialect: Object.assign(new SqliteDialect({ database }), { createDriver }) });
   await migrate(db);
-  return Object.assign(db, { eraseDeletedText: logEraser(db, database), lockOf: () => 'database' });
+  const eraseDeletedText = sqliteEraser(db, database);
+  // The last process may have been killed before it could.
+  eraseDeletedText();
+  return Object.assign(db, { eraseDeletedText, lockOf: () => 'database' });
 }
