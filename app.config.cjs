@@ -7,6 +7,11 @@ const APP_ID = 'app.mountainpeaktracker';
 const NAVY = '#004777';
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
+// A store takes each number once. Google Play's largest is 2,100,000,000.
+const buildNumber = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber) || buildNumber > 2_100_000_000)
+  throw new Error(`BUILD_NUMBER must be a whole number from 1 to 2100000000, not "${buildNumber}".`);
+
 // Android's AsyncStorage stops at 6 MB. This is room for an account's 50,000 climbs with the longest notes.
 const withRoomForTheDiary = (config) =>
   withGradleProperties(config, (gradle) => {
@@ -23,6 +28,7 @@ const systemText = ({ app }) => ({
     CFBundleDisplayName: app.short_name,
     NSLocationWhenInUseUsageDescription: app.location_prompt,
     NSMotionUsageDescription: app.motion_prompt,
+    NSPhotoLibraryAddUsageDescription: app.photos_prompt,
   },
   android: { app_name: app.short_name },
 });
@@ -38,12 +44,18 @@ module.exports = () =>
     locales: { en: systemText(en), bg: systemText(bg) },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber,
       config: { usesNonExemptEncryption: false },
-      // A phone's backup is the only other copy of a climb that has not synced.
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+      infoPlist: {
+        // A phone's backup is the only other copy of a climb that has not synced.
+        RCTAsyncStorageExcludeFromBackup: false,
+        // For "Save Image" in the share sheet.
+        NSPhotoLibraryAddUsageDescription: en.app.photos_prompt,
+      },
     },
     android: {
       package: APP_ID,
+      versionCode: Number(buildNumber),
       adaptiveIcon: { foregroundImage: './assets/images/adaptive_icon.png', backgroundColor: NAVY },
       blockedPermissions: [
         'ACCESS_WIFI_STATE',
@@ -57,6 +69,8 @@ module.exports = () =>
     web: { favicon: './assets/images/favicon.png' },
     extra: { hasGoogleMapsKey: Boolean(mapsKey) },
     plugins: [
+      // Without scenes, an app built with Xcode 27 stops at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-localization', { supportedLocales: ['en', 'bg'] }],
       [
         'expo-location',

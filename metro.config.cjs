@@ -1,7 +1,26 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const config = getDefaultConfig(__dirname);
+const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+/** A phone's release build has no development machine to fall back on, and may not use plain HTTP. */
+function requireApiAddress({ dev, platform }) {
+  if (dev || platform === 'web' || (apiAddress.startsWith('https://') && URL.canParse(apiAddress))) return;
+  throw new Error(
+    `A release build for a phone needs the API's https:// address in EXPO_PUBLIC_API_URL, which is "${apiAddress}".`,
+  );
+}
+
 module.exports = {
-  ...getDefaultConfig(__dirname),
+  ...config,
   // Metro's cache is shared by every checkout on a machine, yet it holds the bundled map's path and the API's address.
-  cacheVersion: `${__dirname} ${process.env.EXPO_PUBLIC_API_URL}`,
+  cacheVersion: `${__dirname} ${apiAddress}`,
+  transformer: {
+    ...config.transformer,
+    // Every bundle passes through here, be it for `expo export`, Gradle or Xcode.
+    getTransformOptions(entryPoints, options, ...rest) {
+      requireApiAddress(options);
+      return config.transformer.getTransformOptions(entryPoints, options, ...rest);
+    },
+  },
 };

@@ -7,8 +7,7 @@ import { links } from '../navigation/links.js';
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const BUILT_FILE = /\/(_expo|assets)\//;
 
-const pathsOf = (screen) =>
-  screen.screens ? Object.values(screen.screens).flatMap(pathsOf) : [screen.path ?? screen];
+const pathsOf = (screen) => (screen.screens ? Object.values(screen.screens).flatMap(pathsOf) : [screen.path ?? screen]);
 
 /** Only the app's own screens open from the cache. The API and the server's pages share their origin. */
 const SCREEN_ADDRESSES = pathsOf(links.config).map(

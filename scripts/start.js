@@ -1,10 +1,9 @@
 // Development: the API on SQLite, which prints sign-in codes unless SMTP_URL is set, and Expo beside it.
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { smtpCodeSender } from '../server/mailer.js';
 import { serve } from '../server/serve.js';
 import { readSettings } from '../server/settings.js';
+import { spawnExpo } from './expo_cli.js';
 
 const printCode = async ({ email, code }) => console.log(`\nSign-in code for ${email}: ${code}\n`);
 
@@ -14,16 +13,18 @@ const api = await serve(settings, settings.SMTP_URL ? smtpCodeSender(settings) :
 
 console.log(`API: http://localhost:${api.port}${settings.SMTP_URL ? '' : ' (sign-in codes are printed here)'}
 Browser: open the address that Expo prints below, usually http://localhost:8081
-Phone: scan the QR code with Expo Go, on the same network
-Stop both with Ctrl-C.
+Phone, on the same network (more in docs/phones.md):
+  Android  Install Expo Go for SDK 57 from https://expo.dev/go, and scan the QR code.
+  iPhone   Install Expo Go for SDK 57 from https://sign.expo.dev, and sign in to it. Run "npx expo login" with the
+           same account, start again with "EXPO_OFFLINE=0 npm start", and scan the QR code.
+  Either   With Android Studio or Xcode: "npm run android" or "npm run ios" in another terminal. No Expo account.
+Stop with Ctrl-C.
 `);
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const expo = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
-  stdio: 'inherit',
-  // Offline, Expo asks for no account.
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_PORT: api.port },
-});
+const options = process.argv.slice(2);
+// With expo-dev-client installed, Expo's QR code would open only a development build.
+const target = options.some((option) => ['--dev-client', '-d'].includes(option)) ? [] : ['--go'];
+const expo = spawnExpo(['start', ...target, ...options], { EXPO_PUBLIC_API_PORT: api.port });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill('SIGTERM'));
 
 const [exitCode] = await once(expo, 'exit');

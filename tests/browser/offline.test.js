@@ -105,7 +105,7 @@ browserTest('a new version waits while notes are being typed, and moves in once 
   assert.equal(await phone.find('climb-notes').inputValue(), 'Mid-sentence');
 
   await setHidden(phone, false);
-  await phone.page.keyboard.press('Escape');
+  await phone.tap('sheet-close');
   await phone.find('climb-notes').waitFor({ state: 'detached' });
   await phone.context.setOffline(true);
   await setHidden(phone, true);
@@ -145,26 +145,29 @@ browserTest('a first visit whose version is replaced half-way starts again with 
   assert.deepEqual(await versionsIn(phone), [2]);
 });
 
-browserTest('an update that does not arrive whole leaves the old version working, and is tried again', async (world) => {
-  const { site, phone } = await firstVisit(world);
-  await site.deploy(2);
-  const page = readFileSync(site.file('index.html'));
-  writeFileSync(site.file('index.html'), '<h1>Down for maintenance</h1>');
-  await phone.page.evaluate(async () => {
-    const { installing } = await (await navigator.serviceWorker.ready).update();
-    await new Promise((resolve) => (installing.onstatechange = resolve));
-  });
-  await phone.context.setOffline(true);
-  await phone.page.reload();
-  await phone.tap('tab-map');
-  await phone.find('marker-musala').waitFor();
-  assert.deepEqual(await versionsIn(phone), [1]);
+browserTest(
+  'an update that does not arrive whole leaves the old version working, and is tried again',
+  async (world) => {
+    const { site, phone } = await firstVisit(world);
+    await site.deploy(2);
+    const page = readFileSync(site.file('index.html'));
+    writeFileSync(site.file('index.html'), '<h1>Down for maintenance</h1>');
+    await phone.page.evaluate(async () => {
+      const { installing } = await (await navigator.serviceWorker.ready).update();
+      await new Promise((resolve) => (installing.onstatechange = resolve));
+    });
+    await phone.context.setOffline(true);
+    await phone.page.reload();
+    await phone.tap('tab-map');
+    await phone.find('marker-musala').waitFor();
+    assert.deepEqual(await versionsIn(phone), [1]);
 
-  writeFileSync(site.file('index.html'), page);
-  await setHidden(phone, true);
-  await phone.context.setOffline(false);
-  await whenRunning(phone, 2);
-});
+    writeFileSync(site.file('index.html'), page);
+    await setHidden(phone, true);
+    await phone.context.setOffline(false);
+    await whenRunning(phone, 2);
+  },
+);
 
 browserTest('it asks for persistent storage, and starts its worker only after the first screen', async (world) => {
   const noteRequests = () => {

@@ -3,14 +3,22 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 
-function introspect(GOOGLE_MAPS_API_KEY) {
+function introspect(settings) {
   const command = ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', GOOGLE_MAPS_API_KEY };
-  const config = JSON.parse(execFileSync(process.execPath, command, { env, encoding: 'utf8' }));
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    GOOGLE_MAPS_API_KEY: '',
+    BUILD_NUMBER: '',
+    ...settings,
+  };
+  const config = JSON.parse(execFileSync(process.execPath, command, { env, encoding: 'utf8', stdio: 'pipe' }));
   return { config, ...config._internal.modResults };
 }
 
-const { config, android, ios } = introspect('');
+const { config, android, ios } = introspect();
+const release = introspect({ GOOGLE_MAPS_API_KEY: 'test-key', BUILD_NUMBER: '42' });
 
 test('the app asks only for the permissions that it uses', () => {
   const asked = android.manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
@@ -20,8 +28,15 @@ test('the app asks only for the permissions that it uses', () => {
     'INTERNET',
   ]);
   assert.deepEqual(
-    Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
-    ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
+    Object.keys(ios.infoPlist)
+      .filter((key) => /UsageDescription|BackgroundModes/.test(key))
+      .sort(),
+    [
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+    ],
   );
   assert.match(ios.infoPlist.NSMotionUsageDescription, /does not use/);
 });
@@ -53,8 +68,13 @@ test('Android’s own dialogs are light, like the app', () => {
 });
 
 test('the Maps key reaches both platforms, and the app knows whether it has one', () => {
-  const keyed = introspect('test-key');
-  assert.deepEqual([config.extra.hasGoogleMapsKey, keyed.config.extra.hasGoogleMapsKey], [false, true]);
-  assert.equal(keyed.ios.infoPlist.GMSApiKey, 'test-key');
-  assert.match(JSON.stringify(keyed.android.manifest), /geo\.API_KEY","android:value":"test-key"/);
+  assert.deepEqual([config.extra.hasGoogleMapsKey, release.config.extra.hasGoogleMapsKey], [false, true]);
+  assert.equal(release.ios.infoPlist.GMSApiKey, 'test-key');
+  assert.match(JSON.stringify(release.android.manifest), /geo\.API_KEY","android:value":"test-key"/);
+});
+
+test('one build number reaches both platforms, and one that a store would refuse stops the build', () => {
+  assert.deepEqual([ios.infoPlist.CFBundleVersion, config.android.versionCode], ['1', 1]);
+  assert.deepEqual([release.ios.infoPlist.CFBundleVersion, release.config.android.versionCode], ['42', 42]);
+  assert.throws(() => introspect({ BUILD_NUMBER: '1.5' }), /BUILD_NUMBER must be a whole number/);
 });

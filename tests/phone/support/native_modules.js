@@ -1,4 +1,4 @@
-import { hardware as mockHardware } from './hardware';
+import { hardware as mockHardware, networkState as mockNetworkState } from './hardware';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -24,7 +24,7 @@ jest.mock('expo-constants', () => ({
   ExecutionEnvironment: { StoreClient: 'storeClient' },
   default: {
     get expoConfig() {
-      return { extra: { hasGoogleMapsKey: mockHardware.mapsKey } };
+      return { hostUri: mockHardware.hostUri, extra: { hasGoogleMapsKey: mockHardware.mapsKey } };
     },
     get executionEnvironment() {
       return mockHardware.expoGo ? 'storeClient' : 'bare';
@@ -32,14 +32,24 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
-jest.mock('expo-secure-store', () => ({
-  async getItemAsync(name) {
-    if (mockHardware.keychainBroken) throw new Error('Could not decrypt');
-    return mockHardware.keychain.get(name) ?? null;
-  },
-  setItemAsync: async (name, value) => void mockHardware.keychain.set(name, value),
-  deleteItemAsync: async (name) => void mockHardware.keychain.delete(name),
-}));
+// Only its native half, so that the library's own checks of names and values run. It follows SecureStoreModule.swift.
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
+  const [AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, WHEN_UNLOCKED] = [1, 5];
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    async getValueWithKeyAsync(name) {
+      if (mockHardware.keychainBroken) throw new Error('Could not decrypt');
+      if (mockHardware.locked && mockHardware.hiddenWhenLocked.has(name)) throw new Error('Interaction is not allowed');
+      return mockHardware.keychain.get(name) ?? null;
+    },
+    async setValueWithKeyAsync(value, name, { keychainAccessible = WHEN_UNLOCKED }) {
+      if (mockHardware.keychainRefusesWrites) throw new Error('Could not encrypt');
+      if (keychainAccessible === WHEN_UNLOCKED) mockHardware.hiddenWhenLocked.add(name);
+      mockHardware.keychain.set(name, value);
+    },
+    deleteValueWithKeyAsync: async (name) => void mockHardware.keychain.delete(name),
+  };
+});
 
 function mockSubscription(listeners, listener) {
   listeners.add(listener);
@@ -47,7 +57,7 @@ function mockSubscription(listeners, listener) {
 }
 
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: mockHardware.online }),
+  getNetworkStateAsync: async () => mockHardware.firstNetworkState ?? mockNetworkState(),
   addNetworkStateListener: (listener) => mockSubscription(mockHardware.networkListeners, listener),
 }));
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { hardware } from './hardware';
+import { hardware, networkState } from './hardware';
 
 /** The phone's connection to the server: a relay that drops everything while the phone is offline. */
 export async function relayTo(serverUrl) {
@@ -19,7 +19,7 @@ export async function relayTo(serverUrl) {
     setOnline(online) {
       hardware.online = online;
       if (!online) cut();
-      hardware.networkListeners.forEach((listener) => listener({ isConnected: online }));
+      hardware.networkListeners.forEach((listener) => listener(networkState()));
     },
     close() {
       cut();
