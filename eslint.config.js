@@ -23,10 +23,22 @@ const lacking = (object, properties) =>
   properties.map((property) => ({ ...(object && { object }), property, message: 'Phones lack this.' }));
 const MISSING_ON_PHONES = [
   ...lacking('Intl', ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']),
+  ...lacking('Intl', ['DisplayNames', 'DurationFormat', 'Locale', 'supportedValuesOf']),
+  // These of valibot's checks call Intl.Segmenter.
+  ...lacking('v', [
+    'graphemes',
+    'minGraphemes',
+    'maxGraphemes',
+    'notGraphemes',
+    'words',
+    'minWords',
+    'maxWords',
+    'notWords',
+  ]),
   ...lacking('Object', ['groupBy']),
   ...lacking('Map', ['groupBy']),
   ...lacking('StyleSheet', ['absoluteFillObject']),
-  ...lacking(null, ['toSorted']),
+  ...lacking(null, ['toSorted', 'formatRange', 'formatRangeToParts']),
 ];
 
 // Besides those in Expo's own set: the reasons for which the React Compiler silently leaves a component as it is.
