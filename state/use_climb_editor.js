@@ -107,6 +107,7 @@ export function useClimbEditor({ peakId, climbId, onSummit }) {
     repeats,
     isEdit: Boolean(climbId),
     restored: Boolean(form.found),
+    canDiscard: Boolean(form.found) || form.dismissed?.length > 0,
     isUnchanged: Boolean(climbId) && stored?.sync_state !== 'conflict' && !draftOf(form, { rows }),
     rivals: rivalsOf(form, { rows }),
     canSave: !problems.day && !problems.notes,

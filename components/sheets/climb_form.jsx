@@ -89,7 +89,7 @@ export function ClimbForm({ editor, onChangePeak, onDiscard, onSettleRival, ...a
             onChoose={(choice) => onSettleRival(rival, choice)}
           />
         ))}
-        {editor.restored && (
+        {editor.canDiscard && (
           <Button
             testID="climb-discard"
             kind="link"

@@ -1,15 +1,35 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { mountainOf } from '../../rules/catalogue.js';
 import { waitingDrafts } from '../../rules/drafts.js';
 import { matchPeaks, searchPeaks } from '../../rules/search.js';
 import { useClimbed, useDiary } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { EmptyCard } from '../cards/empty_card';
-import { PeakRow } from '../cards/peak_row';
+import { AppText } from '../controls/app_text';
 import { GuessNote } from '../controls/guess_note';
 import { SearchBox } from '../controls/search_box';
-import { GUTTER } from '../theme';
+import { Tappable } from '../controls/tappable';
+import { StatusMark } from '../pictures/status_mark';
+import { colours, GUTTER } from '../theme';
+
+/** Only what tells one peak from another: a dozen of these are drawn before the sheet can answer. */
+function Choice({ peak, climbed, hasDraft, onChoose }) {
+  const { t, localText, metres, language } = useWording();
+  const facts = [mountainOf(peak, language), metres(peak.elevation_m), hasDraft && t('climb.has_draft')];
+  return (
+    <Tappable testID={`climb-peak-${peak.id}`} onPress={() => onChoose(peak)} style={styles.choice}>
+      <StatusMark climbed={climbed} />
+      <View style={styles.names}>
+        <AppText kind="name">{localText(peak, 'name')}</AppText>
+        <AppText kind="small" colour="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
 
 /** Goes in a tall `Sheet`. With `marksDrafts`, the peaks that have a draft come first, but for the `current` one. */
 export function PeakPicker({ onChoose, marksDrafts, current }) {
@@ -42,13 +62,7 @@ export function PeakPicker({ onChoose, marksDrafts, current }) {
         contentContainerStyle={styles.list}
         ListEmptyComponent={<EmptyCard text={t('peaks.no_match')} />}
         renderItem={({ item }) => (
-          <PeakRow
-            testID={`climb-peak-${item.id}`}
-            peak={item}
-            climbed={climbed.has(item.id)}
-            note={hasDraft(item) && t('climb.has_draft')}
-            onChoose={onChoose}
-          />
+          <Choice peak={item} climbed={climbed.has(item.id)} hasDraft={hasDraft(item)} onChoose={onChoose} />
         )}
       />
     </>
@@ -57,5 +71,14 @@ export function PeakPicker({ onChoose, marksDrafts, current }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 10, gap: 8 },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  names: { flex: 1 },
   list: { paddingHorizontal: GUTTER },
 });

@@ -89,14 +89,12 @@ export function SheetFields(props) {
   return <FollowingScroll style={styles.scroll} contentStyle={[styles.content, styles.fields]} {...props} />;
 }
 
-export const sheetFooter = { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 };
-
 /** The buttons under a sheet's scrolling part. They stay in view, and a toast keeps off them. */
 export function SheetFooter({ children }) {
   const setHeight = useContext(FooterContext);
   useEffect(() => () => setHeight(0), [setHeight]);
   return (
-    <View style={sheetFooter} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {children}
     </View>
   );
@@ -108,5 +106,6 @@ const styles = StyleSheet.create({
   body: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 },
   fields: { gap: 10 },
 });

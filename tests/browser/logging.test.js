@@ -94,14 +94,16 @@ browserTest('notes survive a swipe, a tap outside, the Back button and a reload'
   await phone.tap('log-climb');
   await phone.find('climb-notes').fill('Half a thought');
 
-  async function swipe() {
+  async function swipe(distance) {
     const [x, y] = await centreOf(page.getByRole('heading', { name: 'Log climb' }));
     await page.mouse.down();
-    await page.mouse.move(x, y + 450, { steps: 10 });
+    await page.mouse.move(x, y + distance, { steps: 10 });
     await page.mouse.up();
   }
-  const tapOutside = () => phone.settle().then(() => page.mouse.click(195, 120));
-  for (const leave of [swipe, tapOutside, () => page.keyboard.press('Escape'), () => page.reload()]) {
+  // Part of the way, and past the end of the sheet's travel.
+  const swipes = [350, 700].map((distance) => () => swipe(distance));
+  const tapOutside = () => phone.settle().then(() => page.mouse.click(195, 80));
+  for (const leave of [...swipes, tapOutside, () => page.keyboard.press('Escape'), () => page.reload()]) {
     await leave();
     await page.getByTestId('climb-notes').waitFor({ state: 'detached' });
     await phone.tap('log-climb');

@@ -248,6 +248,7 @@ describe.each(['en', 'bg'])('in %s', (language) => {
     await tap('rival-join');
     expect(saveButton()).toBeDisabled();
     expect(screen.getByText(t('problems.notes_too_long'))).toBeOnTheScreen();
+    expect(screen.getByTestId('climb-discard')).toBeOnTheScreen();
     await restart();
     await tap('draft-continue');
     expect(notes().props.value).toBe(`${mine}\n\n${theirs}`);

@@ -153,6 +153,35 @@ test('a toast goes above a short sheet, and to the foot of a tall one', async ()
   expect(place().top).toBe(0);
 });
 
+test('a save that waits for a slow disk does not close the sheet that was opened next', async () => {
+  await launchSignedIn(['ruy']);
+  await setOnline(false);
+  await openForm('viden');
+  const write = AsyncStorage.multiSet.getMockImplementation();
+  let finish;
+  const disk = new Promise((resolve) => (finish = resolve));
+  AsyncStorage.multiSet.mockImplementationOnce((pairs) => disk.then(() => write(pairs)));
+  // Not `tap`, which would wait for the save.
+  fireEvent.press(screen.getByTestId('climb-save'));
+  await tap('sheet-close');
+  await openForm('musala');
+  finish();
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/^Saved: Viden/);
+  expect(screen.getByTestId('climb-change-peak')).toHaveTextContent(/^Musala/);
+});
+
+test('an Undo does not outlive its account', async () => {
+  await launchSignedIn();
+  await openForm('musala');
+  await type('climb-notes', 'Private');
+  for (const button of ['sheet-close', 'draft-continue', 'climb-discard', 'sheet-close', 'tab-settings'])
+    await tap(button);
+  expect(screen.getByTestId('toast-action')).toBeOnTheScreen();
+  await tap('sign-out');
+  await screen.findByTestId('email-input');
+  expect(screen.queryByTestId('toast-action')).toBeNull();
+});
+
 describe('a killed app', () => {
   test('offers its draft on Home', async () => {
     await launchSignedIn();
