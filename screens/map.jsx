@@ -3,7 +3,6 @@ import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AfterPaint } from '../components/hooks/after_paint';
 import { useSize } from '../components/hooks/use_size';
 import { MapControls } from '../components/map/map_controls';
 import { MapSheet } from '../components/map/map_sheet';
@@ -31,7 +30,7 @@ function RequestedPeak({ peak, navigation }) {
 }
 
 export function MapScreen({ route, navigation }) {
-  const [size, onLayout, isHidden] = useSize();
+  const [size, onLayout] = useSize();
   const { top } = useSafeAreaInsets();
   usePositionWatch();
   useFocusEffect(askOnce);
@@ -43,12 +42,7 @@ export function MapScreen({ route, navigation }) {
           <PeakMap>
             <MapControls />
           </PeakMap>
-          {/* Once it has measured itself as nothing, the sheet never finds its place again. */}
-          {!isHidden && (
-            <AfterPaint>
-              <MapSheet />
-            </AfterPaint>
-          )}
+          <MapSheet />
         </MapProvider>
       )}
     </GestureHandlerRootView>

@@ -15,7 +15,10 @@ const POSITION_FAILURES = ['denied', 'services_off', 'timed_out'];
 const LIST = { selected: null, pile: null };
 
 const peaksWith = (status, climbed) => PEAKS.filter((peak) => hasStatus(peak, status, climbed));
-const viewAt = ({ frame, stop }) => ({ size: mapSize(frame, stop), margins: clearMargins(frame) });
+const viewAt = ({ frame, stop, showsTrailsNote }) => ({
+  size: mapSize(frame, stop),
+  margins: clearMargins(frame, showsTrailsNote),
+});
 
 function withinReach({ lat, lon, zoom }, { renderer, frame, stop }) {
   return renderer === 'bundled' ? keepOnBundledMap({ lat, lon, zoom }, mapSize(frame, stop)) : { lat, lon, zoom };

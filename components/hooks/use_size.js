@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
-/** A view's size (null until known), its `onLayout`, and whether a browser has hidden it. It keeps its size meanwhile. */
+/** A view's size (null until known) and its `onLayout`. While a browser hides the view, it keeps its size. */
 export function useSize() {
   const [size, setSize] = useState(null);
-  const [isHidden, setIsHidden] = useState(false);
   function onLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
-    setIsHidden(width === 0);
     if (width > 0 && (size?.width !== width || size.height !== height)) setSize({ width, height });
   }
-  return [size, onLayout, isHidden];
+  return [size, onLayout];
 }

@@ -1,16 +1,17 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { captureBack } from '../../device/back_button';
 import { RAISED, sheetHeights } from '../../rules/map/layout.js';
 import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
-import { Drawer } from '../sheets/drawer';
+import { AfterPaint } from '../hooks/after_paint';
+import { DrawerHeader } from '../sheets/drawer_header';
+import { MapDrawer } from './map_drawer';
 import { NearList } from './near_list';
 import { PeakSummary } from './peak_summary';
 import { PileList } from './pile_list';
@@ -19,8 +20,8 @@ import { NearPlaceButton } from './place_search';
 function headingOf({ selected, pile, origin }, { t, localText, whereabouts }) {
   if (selected) return { title: localText(selected, 'name'), line: whereabouts(selected) };
   if (pile) return { title: t('map.pile'), line: t('map.pile_line', { count: pile.length }) };
-  const near = origin?.id ? 'place' : origin ? 'pin' : 'me';
-  return { title: t(`map.near_${near}`, { place: origin && localText(origin, 'name') }), line: t('map.hold_hint') };
+  if (origin?.id) return { title: t('map.near_place', { place: localText(origin, 'name') }) };
+  return { title: t(origin ? 'map.near_pin' : 'map.near_me'), line: t('map.hold_hint') };
 }
 
 function ListButtons() {
@@ -52,38 +53,28 @@ function CloseButton() {
 /** The sheet under the map: the list by distance, a pile to choose from, or the selected peak. */
 export function MapSheet() {
   const wording = useWording();
-  const navigation = useNavigation();
   const map = useMap();
   const [selected, pile, origin, stop] = useMapState((state) => [state.selected, state.pile, state.origin, state.stop]);
   const heights = useMapState(({ frame }) => sheetHeights(frame));
-  const screenHeight = useMapState(({ frame }) => frame.height);
   const showsList = !selected && !pile;
-
-  // The content is as tall as its visible part, so that every row can be scrolled to at any height of the sheet.
-  const top = useSharedValue(screenHeight - heights[stop]);
-  const lowestTop = screenHeight - heights[0];
-  const visiblePart = useAnimatedStyle(() => ({ height: Math.max(0, lowestTop - top.get()) }));
-
-  return (
-    <Drawer
+  const header = (
+    <DrawerHeader
       {...headingOf({ selected, pile, origin }, wording)}
       after={showsList ? <ListButtons /> : <CloseButton />}
-      onHeaderHeight={(headerHeight) => map.measure({ headerHeight })}
-      snapPoints={heights}
-      index={stop}
-      onChange={(index) => index >= 0 && navigation.isFocused() && map.setStop(index)}
-      animatedPosition={top}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-    >
-      <Animated.View style={visiblePart}>
-        {selected && <PeakSummary key={selected.id} peak={selected} />}
-        {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
-        <View style={showsList ? styles.list : styles.hidden}>
+      onHeight={(headerHeight) => map.measure({ headerHeight })}
+    />
+  );
+
+  return (
+    <MapDrawer heights={heights} stop={stop} onStop={map.setStop} header={header}>
+      {selected && <PeakSummary key={selected.id} peak={selected} />}
+      {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
+      <View style={showsList ? styles.list : styles.hidden}>
+        <AfterPaint>
           <NearList />
-        </View>
-      </Animated.View>
-    </Drawer>
+        </AfterPaint>
+      </View>
+    </MapDrawer>
   );
 }
 

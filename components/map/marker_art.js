@@ -1,6 +1,7 @@
 // Every marker, as SVG paths centred on its place. `npm run pictures` makes Google's PNGs from them.
 import { MARKER_RADII } from '../../rules/map/markers.js';
 import { colours } from '../palette.js';
+import { svgPath } from './scene_styles.js';
 
 const { white, green, rock, navy, amber, darkRed } = colours;
 const BLUE = '#1565d8';
@@ -37,11 +38,8 @@ export const MARKER_ART = {
   me: [filled(circle(13), BLUE, { fillOpacity: 0.2 }), filled(circle(7), BLUE, edge(white, 2.5))],
 };
 
-const attributes = (path) =>
-  Object.entries(path).map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`);
-
 export function markerSvg(art) {
   const [radius, size] = [MARKER_RADII[art], 2 * MARKER_RADII[art]];
-  const paths = MARKER_ART[art].map((path) => `<path ${attributes(path).join(' ')}/>`).join('');
+  const paths = MARKER_ART[art].map(svgPath).join('');
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${-radius} ${-radius} ${size} ${size}">${paths}</svg>`;
 }

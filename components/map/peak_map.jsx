@@ -37,7 +37,7 @@ export function PeakMap({ children }) {
   }
 
   return (
-    <View style={[styles.map, size]}>
+    <View testID="map-view" style={[styles.map, size]}>
       <View style={styles.surface} {...allowsDoubleTap}>
         <Renderer
           camera={camera}

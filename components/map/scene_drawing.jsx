@@ -5,24 +5,10 @@ import { LINE_HEIGHT } from '../../rules/map/labels.js';
 import { Circle, Path } from '../pictures/svg';
 import { colours, fonts } from '../theme';
 import { NAME_HALO } from './name_halo';
-import { NAME_SIZE, NAME_STYLES, STROKES } from './scene_styles.js';
+import { NAME_SIZE, NAME_STYLES, svgPaint } from './scene_styles.js';
 
 // A line stops short of the markers at its ends, as over Google's map it would cross them.
 const LINE_INSET = { from: 13, to: 23 };
-
-export function svgPaint(style) {
-  const { colour, width, opacity, dashes, fill = 'none' } = STROKES[style];
-  return {
-    fill,
-    fillRule: 'evenodd',
-    stroke: colour,
-    strokeWidth: width,
-    strokeOpacity: opacity,
-    strokeDasharray: dashes,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  };
-}
 
 function pathBetween(from, to) {
   const length = Math.hypot(to.x - from.x, to.y - from.y);

@@ -22,3 +22,23 @@ export const STROKES = {
   border: { colour: colours.rock, width: 1, opacity: 0.7 },
   country: { colour: colours.frontier, width: 1.5 },
 };
+
+export function svgPaint(style) {
+  const { colour = 'none', width = 0, opacity = 1, dashes, fill = 'none' } = STROKES[style];
+  return {
+    fill,
+    fillRule: 'evenodd',
+    stroke: colour,
+    strokeWidth: width,
+    strokeOpacity: opacity,
+    ...(dashes && { strokeDasharray: dashes }),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+}
+
+/** A path's props as markup. */
+export function svgPath(props) {
+  const attribute = ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`;
+  return `<path ${Object.entries(props).map(attribute).join(' ')}/>`;
+}

@@ -13,7 +13,8 @@ import { Path, Svg } from '../pictures/svg';
 import { colours, COLUMN_WIDTH, GUTTER, surfaces } from '../theme';
 import { MapFoot } from './map_foot';
 import { MARKER_ART } from './marker_art.js';
-import { Names, RingsAndLines, svgPaint } from './scene_drawing';
+import { Names, RingsAndLines } from './scene_drawing';
+import { svgPaint } from './scene_styles.js';
 
 const HEIGHT = 160;
 const MARGINS = { top: 16, right: 44, bottom: 24, left: 44 };

@@ -23,7 +23,7 @@ export const centreOn = (place, zoom, { size, margins }) =>
 
 /** The country's north and east hold no peaks, so they may lie under the controls. */
 export const frameCountry = ({ size, margins }) =>
-  frameAll(BULGARIA_CORNERS, { size, margins: { top: margins.top - 24, right: 18, bottom: 16, left: 12 } });
+  frameAll(BULGARIA_CORNERS, { size, margins: { top: margins.top / 2, right: 18, bottom: 16, left: 12 } });
 
 export const frameNeighbours = (place, peaks, view) =>
   frameAll([place, ...byDistance(peaks, place).slice(0, NEIGHBOURS_IN_VIEW)], view);

@@ -26,9 +26,12 @@ export function mapSize(frame, stop) {
   return { width: frame.width, height: frame.height - sheetHeights(frame)[Math.min(stop, RESTING)] };
 }
 
-/** Inside these, a marker and its name are clear of every control. */
-export const clearMargins = (frame) => ({
-  top: chipsBottom(frame) + 22,
+/** The band that the chips take, with the note under them. */
+export const topControlsHeight = (frame, hasNote) => chipsBottom(frame) + (hasNote ? NOTE_HEIGHT : 0);
+
+/** Inside these, a marker is clear of every control. */
+export const clearMargins = (frame, hasNote) => ({
+  top: topControlsHeight(frame, hasNote) + 22,
   right: BUTTONS.right + BUTTONS.size + 14,
   bottom: 40,
   left: 36,
@@ -42,9 +45,6 @@ export function footBoxes({ width, height }, renderer) {
     { left: width - CREDIT.width, top: height - CREDIT.height, ...CREDIT },
   ];
 }
-
-/** The band that the chips take, with the note under them. */
-export const topControlsHeight = (frame, hasNote) => chipsBottom(frame) + (hasNote ? NOTE_HEIGHT : 0);
 
 /** What that band and the buttons cover. */
 export function controlBoxes({ width, height }, controlsHeight, buttonCount) {

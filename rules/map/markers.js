@@ -27,16 +27,25 @@ export const MOST_MARKERS = PEAKS.length + MOST_STARTS + 2;
 
 const positionOf = ({ lat, lon }) => ({ lat, lon });
 
-function peakMarker(peak, { climbed, highlighted }, { t, localText, fullName, metres }) {
-  const status = climbed.has(peak.id) ? 'climbed' : 'unclimbed';
+function describe(peak, status, { t, localText, fullName, metres }) {
   const name = localText(peak, 'name');
+  return {
+    label: `${fullName(peak)}, ${metres(peak.elevation_m)}, ${t(`peak.${status}`)}`,
+    text: hasNamesake(peak) ? `${name}\n(${localText(peak, 'mountain')})` : name,
+  };
+}
+
+// A scene is made for every rest of the map, and translating would be a third of the work.
+const descriptions = {};
+
+function peakMarker(peak, { climbed, highlighted }, wording) {
+  const status = climbed.has(peak.id) ? 'climbed' : 'unclimbed';
   return {
     id: peak.id,
     ...positionOf(peak),
+    ...(descriptions[`${wording.language} ${peak.id} ${status}`] ??= describe(peak, status, wording)),
     art: peak === highlighted ? `${status}_selected` : status,
     kind: 'peak',
-    label: `${fullName(peak)}, ${metres(peak.elevation_m)}, ${t(`peak.${status}`)}`,
-    text: hasNamesake(peak) ? `${name}\n(${localText(peak, 'mountain')})` : name,
     peakIds: [peak.id],
   };
 }

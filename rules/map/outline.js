@@ -1,9 +1,11 @@
 import outline from '../../assets/map/outline.json' with { type: 'json' };
-import { project } from './camera.js';
+import { project, RELIEF_CORNERS, unproject } from './camera.js';
 
 const AREAS = ['sea', 'lake'];
 const LINES = ['river', 'border', 'country'];
 const STRETCH_POINTS = 32;
+// A tenth of a point is then under 2 m.
+const DRAWING_ZOOM = 13;
 
 const toPlace = ([lon, lat]) => ({ lat, lon });
 const featuresOf = (kind) => outline.features.filter(({ properties }) => properties.kind === kind);
@@ -58,5 +60,16 @@ export function outlineInView(camera, { width, height }) {
     .filter(({ path }) => path);
 }
 
+/** The same for the whole of the relief, and the size that it is drawn at. */
+export function wholeOutline() {
+  const [from, to] = RELIEF_CORNERS.map((corner) => project(corner, DRAWING_ZOOM));
+  const size = { width: to.x - from.x, height: to.y - from.y };
+  const centre = unproject({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }, DRAWING_ZOOM);
+  return { size, paths: outlineInView({ ...centre, zoom: DRAWING_ZOOM }, size) };
+}
+
 /** The relief's cells are 3 km wide, so close up it is softened: it tells high ground from low, and no more. */
 export const reliefOpacity = (zoom) => Math.min(1, Math.max(0.6, (13.5 - zoom) / 5));
+
+/** A border can be 200 m out. Close up it fades, so as to be taken neither for the real line nor for a path. */
+export const outlineOpacity = (zoom) => Math.min(1, Math.max(0.3, (14.5 - zoom) / 2));

@@ -1,4 +1,4 @@
-import { project, unproject } from './camera.js';
+import { project, screenPoint, unproject } from './camera.js';
 import { peakWithinWalk } from './framing.js';
 import { placeLabels } from './labels.js';
 import { MARKER_RADII, markersOf, stacked } from './markers.js';
@@ -12,6 +12,7 @@ const LARGE_TOWN = 60000;
 const EVERY_TOWN_ZOOM = 7.8;
 const VILLAGES_ZOOM = 9;
 const TOWN_RADIUS = 4;
+const LINE_END_STEPS = [24, 34, 44, 54, 64];
 // Where on a ring its distance may be written, in degrees from north.
 const RING_NAME_ANGLES = [300, 60, 240, 120, 0, 270, 90, 180];
 
@@ -27,6 +28,18 @@ function ringNames(ring, zoom, wording) {
     kind: 'ring',
     text: roundDistance(ring.metres, wording),
     radius: 0,
+  }));
+}
+
+/** Covers the stretch of a line that the name of the marker at its end could lie on. */
+function boxesNearEnd(line, camera, size) {
+  const [from, to] = [line.from, line.to].map((place) => screenPoint(place, camera, size));
+  const length = Math.hypot(from.x - to.x, from.y - to.y);
+  return LINE_END_STEPS.filter((step) => step < length).map((step) => ({
+    left: to.x + ((from.x - to.x) * step) / length - 3,
+    top: to.y + ((from.y - to.y) * step) / length - 3,
+    width: 6,
+    height: 6,
   }));
 }
 
@@ -81,6 +94,10 @@ export function sceneOf(subject, wording) {
     from: { lat, lon },
     to: { lat: highlighted.lat, lon: highlighted.lon },
   }));
-  const names = placeLabels(candidates(subject, { markers, rings, foremost }, wording), camera, size, covered);
+  const lineEnds = lines.flatMap((line) => boxesNearEnd(line, camera, size));
+  const names = placeLabels(candidates(subject, { markers, rings, foremost }, wording), camera, size, [
+    ...covered,
+    ...lineEnds,
+  ]);
   return { zoom: camera.zoom, markers: stacked(markers), names, rings, lines };
 }

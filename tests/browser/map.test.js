@@ -156,7 +156,7 @@ for (const locale of ['en-GB', 'bg-BG']) {
     await phone.page.waitForLoadState('networkidle');
     await phone.context.setOffline(true);
     await phone.tap('tab-map');
-    await phone.page.waitForFunction(() => document.querySelector('.leaflet-image-layer')?.naturalWidth > 0);
+    await phone.page.waitForFunction(() => document.querySelector('img.leaflet-image-layer')?.naturalWidth > 0);
 
     for (const step of ['fit-all', 'near-row-lyubash', 'peaks-near']) {
       await phone.tap(step);
@@ -200,7 +200,7 @@ browserTest(
       await phone.settle();
       await nameOnMap(phone.page, 'vihren').waitFor();
       assert.ok((await phone.page.locator('path.map-ring').count()) > 0);
-      assert.ok((await phone.page.locator('.leaflet-image-layer').evaluate(({ style }) => style.opacity)) > 0.5);
+      assert.ok((await phone.page.locator('img.leaflet-image-layer').evaluate(({ style }) => style.opacity)) > 0.5);
     }
     assert.equal(await phone.find('scale-bar').innerText(), '200 m');
   },
@@ -211,7 +211,7 @@ browserTest('a peak’s small map lets the page scroll', async (world) => {
   await phone.page.goto(`${world.server.url}/peaks/ruy`);
   await phone.find('small-map').hover();
   await phone
-    .find('small-map')
+    .find('small-map-picture')
     .filter({ hasText: /Ruy.*Zabel/ })
     .waitFor();
   await phone.page.mouse.wheel(0, 600);

@@ -1,8 +1,10 @@
-// The bundled map as phones run it: the page from `npm run build:phones`, with the map's real store as its host.
+// The bundled map as phones run it: the page from `npm run test:bundles`, with the map's real store as its host.
 // The messages between them are those of Expo's web view wrapper, and each takes its time.
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
+import { parse } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 import { findPeak } from '../../rules/catalogue.js';
 import { isSameView, screenPoint } from '../../rules/map/camera.js';
 import { browserTest } from '../support/browser_test.js';
@@ -21,6 +23,7 @@ function slowLine(lag) {
 async function openWebView(world, tab, { lag, onceMounted }) {
   const context = await world.browser.newContext({ viewport: tab.size(), hasTouch: true });
   const page = await context.newPage();
+  page.setDefaultTimeout(15000);
   page.on('pageerror', (error) => world.complaints.push(error.stack));
   const { rest, touch, hold, tap, store } = tab.map;
   const actions = { onRest: rest, onTouch: touch, onHold: hold, onTap: (place) => tap(place, tab.scene()) };
@@ -51,6 +54,10 @@ async function openWebView(world, tab, { lag, onceMounted }) {
   );
   store.subscribe(sendProps);
   onceMounted?.();
+  // An export keeps pictures and fonts apart, named by hash alone. A phone has them beside the page.
+  await page.route(/\.(jpg|ttf)$/, (route) =>
+    route.fulfill({ path: fileURLToPath(new URL(`../assets/${parse(route.request().url()).name}`, BUNDLE)) }),
+  );
   const html = (await readdir(BUNDLE)).find((name) => name.endsWith('.html'));
   await page.goto(new URL(html, BUNDLE).href);
 
@@ -81,7 +88,7 @@ for (const lag of [0, 40, 250]) {
     await nameOnMap(view.page, 'musala').waitFor();
     await assertDrawn(view, MUSALA, goal, tab.size());
     assert.deepEqual([view.reports[0].serial, view.reports[0].zoom < 7], [0, true]);
-    await view.page.waitForFunction(() => document.querySelector('.leaflet-image-layer').naturalWidth > 0);
+    await view.page.waitForFunction(() => document.querySelector('img.leaflet-image-layer').naturalWidth > 0);
     await view.page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
   });
 }

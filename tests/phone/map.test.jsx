@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenPoint } from '../../rules/map/camera.js';
 import { BULGARIA_CORNERS } from '../../rules/map/framing.js';
@@ -70,7 +72,7 @@ test('with location denied the map shows Bulgaria and a banner; granted in setti
   expect(hardware.prompts).toBe(0);
   await openMap();
   expect(await screen.findByText('Location off — distances hidden')).toBeOnTheScreen();
-  expect([hardware.prompts, screen.queryAllByText(/\.\d km/)]).toEqual([1, []]);
+  expect([hardware.prompts, screen.queryAllByText(/\.\d km/).length]).toEqual([1, 0]);
   await moveMapTo(TRAN, 11);
   await restart();
   await openMap();
@@ -276,6 +278,22 @@ test.each(['renderProcessGone', 'contentProcessDidTerminate'])(
   },
 );
 
+test('the map ends at a sheet that was dragged fully down, and a chosen peak brings the sheet back', async () => {
+  hardware.mapsKey = false;
+  await launchSignedIn();
+  await openMap();
+  const drag = [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { translationY: 900 },
+    { state: State.END, velocityY: 0 },
+  ];
+  await act(async () => fireGestureHandler(getByGestureTestId('map-drawer'), drag));
+  await waitFor(() => expect(screen.getByTestId('map-view')).toHaveStyle({ height: 700 - 64 }));
+  await tap('near-row-ruy');
+  expect(screen.getByTestId('map-view')).toHaveStyle({ height: 385 });
+});
+
 test('fitting all 39 keeps them clear of a tall status bar, the chips and the buttons', async () => {
   const insets = jest.mocked(useSafeAreaInsets);
   const usual = insets.getMockImplementation();
@@ -333,7 +351,7 @@ test('a peak’s page needs no map view of its own, and opens the peak on the ma
   await openMap();
   await tap('map-climbed');
   await openPeak('tichak');
-  expect(screen.getByTestId('small-map')).toHaveTextContent(/Tichak/);
+  expect(screen.getByTestId('small-map-picture', HIDDEN_TOO)).toHaveTextContent(/Tichak/);
   expect(screen.getAllByTestId(/^(google-map|web-view)$/, HIDDEN_TOO)).toHaveLength(1);
   await tap('open-on-map');
   expect(markerArt('tichak')).toBe('unclimbed_selected');

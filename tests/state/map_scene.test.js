@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { findPeak, PEAKS } from '../../rules/catalogue.js';
 import { project, screenPoint, unproject } from '../../rules/map/camera.js';
 import { gapTo } from '../../rules/map/labels.js';
+import { NOTE_HEIGHT } from '../../rules/map/layout.js';
 import { MARKER_RADII, MOST_MARKERS } from '../../rules/map/markers.js';
 import { startPlacesOf } from '../../rules/map/places.js';
 import { peaksUnderTap } from '../../rules/map/taps.js';
@@ -138,6 +139,7 @@ test('on the way up, the hiker never hides the peak’s marker or its name', asy
         const { markers, names } = drawn(tab);
         const [me, peak] = ['me', 'vihren'].map((id) => markers.find((marker) => marker.id === id));
         assert.ok(markers.indexOf(me) < markers.indexOf(peak) || Math.hypot(me.x - peak.x, me.y - peak.y) >= 14);
+        assert.ok(peak.y - peak.radius > 50 + NOTE_HEIGHT);
         assert.ok(ids(names).includes('vihren'), `${metres} m at ${degrees}°`);
       }
     }

@@ -14,7 +14,6 @@ export function createLeafletMap(container, firstCamera, report) {
     maxZoom: BUNDLED_MAX_ZOOM,
     maxBoundsViscosity: 1,
     bounceAtZoomLimits: false,
-    renderer: L.svg({ padding: 0.5 }),
     zoomControl: false,
     attributionControl: false,
     // It would also measure a hidden tab, as nothing.

@@ -2,8 +2,21 @@ import L from 'leaflet';
 import { LINE_HEIGHT } from '../../../rules/map/labels.js';
 import { layerOf, MARKER_RADII, testIdOf } from '../../../rules/map/markers.js';
 import { markerSvg } from '../marker_art.js';
-import { NAME_SIZE, NAME_STYLES } from '../scene_styles.js';
-import { pathOptions, toLatLng } from './base_layers.js';
+import { NAME_SIZE, NAME_STYLES, STROKES } from '../scene_styles.js';
+import { toLatLng } from './base_layers.js';
+
+function pathOptions(style) {
+  const { colour, width, opacity = 1, dashes } = STROKES[style];
+  return {
+    color: colour,
+    weight: width,
+    opacity,
+    dashArray: dashes,
+    fill: false,
+    interactive: false,
+    className: `map-${style}`,
+  };
+}
 
 /** Returns a function that shows exactly these items. It builds only those whose key is new, and updates the rest. */
 function keyed({ keyOf, build, update }) {
@@ -88,7 +101,7 @@ function nameLayers(map) {
 export function sceneLayers(map, onPress) {
   const showMarkers = markerLayers(map, onPress);
   const showNames = nameLayers(map);
-  // A pane of their own keeps these above the coast and the borders, which are then not repainted with them.
+  // Above the coast and the borders, which are added later.
   const renderer = L.svg({ padding: 0.5, pane: 'shadowPane' });
   const showRings = keyed({
     keyOf: ({ lat, lon, metres }) => `${lat} ${lon} ${metres}`,
