@@ -143,6 +143,8 @@ browserTest('a first visit whose version is replaced half-way starts again with 
   await phone.tap('continue-guest');
   await phone.find('peak-row-musala').waitFor();
   assert.deepEqual(await versionsIn(phone), [2]);
+  // Chromium's own words for a script that is gone.
+  for (const complaint of world.complaints.splice(0)) assert.match(complaint, /^Refused to execute script/);
 });
 
 browserTest(
