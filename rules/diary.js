@@ -16,17 +16,6 @@ export const diaryOrder = (rows) => rows.filter((row) => !row.deleted).sort(byDi
 /** The year that a climb is listed under, which is empty when its date is unknown. */
 export const yearOf = (climb) => knownDate(climb).slice(0, 4);
 
-/** Splits climbs that are in diary order into `{ year, data }` sections. The year of unknown dates is empty. */
-export function groupByYear(climbs) {
-  const sections = [];
-  for (const climb of climbs) {
-    const year = yearOf(climb);
-    if (sections[sections.length - 1]?.year !== year) sections.push({ year, data: [] });
-    sections[sections.length - 1].data.push(climb);
-  }
-  return sections;
-}
-
 /** Whether another of `climbs` says the same peak and date. "2010" is not 1 January 2010, nor any other day of it. */
 export function isRepeat(climbs, climb) {
   const date = knownDate(climb);

@@ -98,11 +98,11 @@ function likenesses(typedWord) {
     }),
     ...clues.filter((clue) => swaps.includes(clue.word)).map((clue) => [clue, 0.95]),
   ];
-  const best = Math.max(...hits.map(([, likeness]) => likeness));
+  const bestName = Math.max(0, ...hits.filter(([clue]) => !clue.isArea).map(([, likeness]) => likeness));
   const byPeak = new Map();
   for (const [{ peak, weight, isArea }, likeness] of hits) {
-    // An area brings many peaks with it, so it must be the likeliest reading.
-    if (!isArea || likeness === best) byPeak.set(peak, Math.max(byPeak.get(peak) ?? 0, likeness * weight));
+    // An area brings many peaks with it, so it must fit better than any name.
+    if (!isArea || likeness > bestName) byPeak.set(peak, Math.max(byPeak.get(peak) ?? 0, likeness * weight));
   }
   return byPeak;
 }

@@ -74,6 +74,7 @@ export function PeaksList() {
 
   return (
     <SearchList
+      key={filters.freshStarts}
       testID="peak-list"
       query={filters.query}
       data={peaks}

@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { browserTest } from '../support/browser_test.js';
+import { faultsAlong } from '../support/page_faults.js';
+import { REMEMBERED_CLIMBS } from '../support/remembered_climbs.js';
+import { manyClimbs } from '../support/samples.js';
+
+const WORDS = {
+  en: { unknown: 'Date unknown', bestMatch: 'Best match', finished: 'Stara Planina is finished' },
+  bg: { unknown: 'Неизвестна дата', bestMatch: 'По съвпадение', finished: 'Стара планина: изкачили сте всички' },
+};
+
+async function openWith(world, climbs, { language = 'en', ...options } = {}) {
+  const hiker = await world.server.signIn();
+  await hiker.putAll(climbs);
+  const phone = await world.openPhone(options);
+  await phone.tap(`language-${language}`);
+  await phone.signIn(hiker.email);
+  return phone;
+}
+
+async function walkLists(world, options, atStop) {
+  const words = WORDS[options.language];
+  const phone = await openWith(world, REMEMBERED_CLIMBS, options);
+  const { find, tap, sees } = phone;
+
+  await tap('tab-diary');
+  await sees(words.unknown);
+  assert.doesNotMatch(await find('diary-list').innerText(), /1900/);
+  await atStop('diary', phone);
+  await find('diary-search').pressSequentially('ivan');
+  assert.deepEqual(await find('matched-word').allInnerTexts(), ['Иван', 'Иван']);
+  await atStop('diary search', phone);
+
+  await tap('tab-peaks');
+  await find('peak-search').pressSequentially('Kikta');
+  await find('peak-guesses').waitFor();
+  await find('peak-row-kitka').waitFor();
+  await sees(words.bestMatch);
+  await atStop('guesses', phone);
+
+  await find('peak-search').fill('');
+  for (const control of ['filter-range', 'option-stara-planina', 'filter-status', 'option-unclimbed']) {
+    await tap(control);
+    await phone.settle();
+  }
+  await sees(words.finished);
+  await atStop('finished range', phone);
+}
+
+for (const options of [{ language: 'en' }, { language: 'bg', width: 320, height: 568, textScale: 2 }]) {
+  browserTest(`both lists are searched, with nothing cut off or out of reach (${options.language})`, async (world) => {
+    assert.deepEqual(await faultsAlong((atStop) => walkLists(world, options, atStop), options.language), []);
+  });
+}
+
+browserTest('a long diary draws few rows, keeps the caret while typing, and finds its oldest climb', async (world) => {
+  const oldest = { peak_id: 'ruy', climbed_on: '1970-05-01', notes: 'Дъжд\nС Жоро' };
+  const { find, tap, sees } = await openWith(world, [...manyClimbs(1000), oldest]);
+  await tap('tab-diary');
+  await find('diary-search').pressSequentially('wind hizha');
+  await sees('Showing 1000 of 1001');
+  assert.ok((await find('diary-row').count()) < 40);
+  await find('diary-search').fill('joro');
+  await sees('Showing 1 of 1001');
+  assert.match(await find('diary-row').innerText(), /Ruy.*С Жоро$/s);
+});
+
+browserTest('all 39 peaks come back after a search, and a range from Home opens at the top', async (world) => {
+  const { page, find, tap } = await openWith(world, []);
+  await tap('tab-peaks');
+  await find('peak-search').fill('Rila mountains');
+  await find('peak-row-vihren').waitFor({ state: 'detached' });
+  await find('peak-search').fill('');
+  await find('peak-row-golyamo-gradishte').waitFor();
+  assert.equal(await page.getByTestId(/^peak-row-/).count(), 39);
+
+  await find('peak-row-golyamo-gradishte').scrollIntoViewIfNeeded();
+  await tap('tab-home');
+  await tap('range-kraishte');
+  await find('peak-row-mechi-kamak').waitFor({ state: 'detached' });
+  assert.ok((await find('peak-search').boundingBox()).y > 0);
+});
+
+browserTest('badges wait for the first pull, and one from a newer version is not counted', async (world) => {
+  const hiker = await world.server.signIn();
+  await hiker.putAll([{ peak_id: 'ruy' }]);
+  let letThrough;
+  const signal = new Promise((resolve) => (letThrough = resolve));
+  const { page, find, tap, sees } = await world.openPhone({
+    prepare: (context) =>
+      context.route(
+        ({ pathname }) => pathname === '/achievements',
+        async (route) => {
+          await signal;
+          const json = await (await route.fetch()).json();
+          json.achievements.push({ achievement_id: 'winter-ascent', unlocked_at: '2026-01-01T10:00:00.000Z' });
+          await route.fulfill({ json });
+        },
+      ),
+  });
+  await find('email-input').fill(hiker.email);
+  await tap('send-code');
+  await find('code-input').waitFor();
+  await find('code-input').fill(world.server.mailbox.codeFor(hiker.email));
+
+  await tap('open-share-card');
+  assert.match(await find('share-card').innerText(), /Not known yet/);
+  assert.ok(await find('share').isDisabled());
+  await tap('back');
+  await tap('open-achievements');
+  await page.getByRole('heading', { name: 'Not known yet' }).waitFor();
+  letThrough();
+  await sees('1 of 13 unlocked');
+});
