@@ -94,6 +94,7 @@ browserTest('badges wait for the first pull, and one from a newer version is not
           await signal;
           const json = await (await route.fetch()).json();
           json.achievements.push({ achievement_id: 'winter-ascent', unlocked_at: '2026-01-01T10:00:00.000Z' });
+          json.changed_at.push('2026-01-01T10:00:00.000Z');
           await route.fulfill({ json });
         },
       ),
