@@ -20,6 +20,9 @@ const viewAt = ({ frame, stop, showsTrailsNote }) => ({
   margins: clearMargins(frame, showsTrailsNote),
 });
 
+const wholeCountry = (state) => frameCountry(viewAt({ ...state, showsTrailsNote: false }));
+const needsTrailsNote = (renderer, mapView) => renderer === 'bundled' && !mapView?.knows_no_trails;
+
 function withinReach({ lat, lon, zoom }, { renderer, frame, stop }) {
   return renderer === 'bundled' ? keepOnBundledMap({ lat, lon, zoom }, mapSize(frame, stop)) : { lat, lon, zoom };
 }
@@ -29,8 +32,8 @@ function openingState(given, { map_view, last_map_region, location_permission })
   const origin = restoredOrigin(map_view?.origin);
   const state = { ...given, ...LIST, stop: RESTING, status, origin, peaks: peaksWith(status, given.climbed) };
   const canReturn = isCamera(last_map_region) && (origin || location_permission !== 'denied');
-  const camera = withinReach(canReturn ? last_map_region : frameCountry(viewAt(state)), state);
-  return { ...state, camera: { ...camera, serial: 0 }, showsTrailsNote: false };
+  const camera = withinReach(canReturn ? last_map_region : wholeCountry(state), state);
+  return { ...state, camera: { ...camera, serial: 0 }, showsTrailsNote: needsTrailsNote(given.renderer, map_view) };
 }
 
 /**
@@ -82,10 +85,11 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     else change({ ...LIST, pile: peaks, stop: RESTING }, (view) => frameAll(peaks.slice(0, PILE_PEAKS_IN_VIEW), view));
   }
 
-  /** The second half of a double tap means "closer" to what the first half chose, or else to that spot. */
+  /** The second half of a double tap means "closer" to the peak nearest the first half, or else to that spot. */
   function zoomIn({ place, peaks, before }) {
-    if (peaks.length === 1) change({}, (view, { camera }) => centreOn(peaks[0], camera.zoom + 1, view));
-    else if (peaks.length === 0) change(before, (_, { camera }) => zoomInAt(place, camera));
+    if (peaks.length === 0) change(before, (_, { camera }) => zoomInAt(place, camera));
+    else if (getState().selected !== peaks[0]) select(peaks[0]);
+    else change({}, (view, { camera }) => centreOn(peaks[0], camera.zoom + 1, view));
   }
 
   /** The origin is given up only once there is a position to take its place. */
@@ -111,14 +115,13 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     if (!isNews || !POSITION_FAILURES.includes(status)) return;
     giveUpOnFix(status);
     const { selected, pile, origin } = getState();
-    if (status === 'denied' && !selected && !pile && !origin) change({}, frameCountry);
+    if (status === 'denied' && !selected && !pile && !origin) change({}, (_, state) => wholeCountry(state));
   }
 
   function drawWith(renderer) {
     if (renderer !== getState().renderer) change({ renderer }, (_, { camera }) => camera);
-    if (renderer !== 'bundled' || settings.read().map_view?.knows_no_trails) return;
-    setState({ showsTrailsNote: true });
-    remember({ knows_no_trails: true });
+    setState({ showsTrailsNote: needsTrailsNote(renderer, settings.read().map_view) });
+    if (getState().showsTrailsNote) remember({ knows_no_trails: true });
   }
 
   return {
@@ -127,7 +130,8 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     showList: () => change(LIST),
     filter: (status) => change({ ...LIST, status }),
     removeOrigin: () => change({ origin: null }),
-    fit: () => change({}, (view, { peaks }) => (peaks.length > 0 ? frameAll(peaks, view) : frameCountry(view))),
+    fit: () =>
+      change({}, (view, state) => (state.peaks.length > 0 ? frameAll(state.peaks, view) : wholeCountry(state))),
     setStop: (stop) => setState({ stop }),
     toggleSheet: () => setState(({ stop }) => ({ stop: stop === RESTING ? RAISED : RESTING })),
 

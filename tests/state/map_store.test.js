@@ -36,6 +36,15 @@ test('a double tap on a marker brings that peak closer, whatever has moved under
   assert.equal(tab.state().selected, LYUBASH);
 });
 
+test('a double tap on a marker in a pile chooses that marker', () => {
+  const tab = headlessMap();
+  tab.panTo(LYUBASH, 8.9);
+  tapAt(tab, LYUBASH, { at: 0 });
+  assert.deepEqual(tab.state().pile, [LYUBASH, STRAZHA]);
+  tapAt(tab, STRAZHA, { at: 200 });
+  assert.deepEqual([tab.state().selected, tab.state().camera.zoom > 11], [LYUBASH, true]);
+});
+
 test('a tap on open ground closes the summary, and a double tap there zooms in and keeps it', () => {
   const tab = headlessMap();
   tab.map.select(MUSALA);
@@ -89,7 +98,7 @@ test('Fit fits what the chips show, and the country when they show nothing', () 
   assert.ok(tab.state().camera.zoom > 10);
   tab.map.setClimbed(new Set());
   tab.map.fit();
-  assert.ok(Math.abs(tab.state().camera.zoom - headlessMap().state().camera.zoom) < 0.1);
+  assert.ok(isSameView(tab.state().camera, headlessMap().state().camera));
 });
 
 test('the chip, the view and every kind of origin survive a restart, even with location off', () => {
