@@ -61,7 +61,7 @@ test('codes, tokens and notes are never logged, even by a 500', async (t) => {
   const hiker = await server.signIn();
   await hiker.put(randomUUID(), { notes: 'Secret' });
   await hiker.put(randomUUID(), { notes: 'Secret', peak_id: 'everest' });
-  // PostgreSQL quotes the whole row that breaks a check.
+  // PostgreSQL quotes the start of each column of a row that breaks a check.
   const run = await outsider(t, database);
   await run('delete from climbs');
   await run('alter table climbs add column never integer check (never is not null)');
@@ -72,7 +72,7 @@ test('codes, tokens and notes are never logged, even by a 500', async (t) => {
   assert.match(server.output(), /check constraint.*Mail could not be sent/is);
   assert.doesNotMatch(
     server.output(),
-    new RegExp(`Secret|${hiker.email}|${hiker.token}|\\b${server.mailbox.codeFor(hiker.email)}\\b`),
+    new RegExp(`Secret|${hiker.user_id}|${hiker.email}|${hiker.token}|\\b${server.mailbox.codeFor(hiker.email)}\\b`),
   );
 });
 
