@@ -33,5 +33,5 @@ export async function openPostgres(connectionString, { lockWait, migrate }) {
     idle_in_transaction_session_timeout: 30000,
   });
   // Dead rows are the vacuum's to overwrite: no client can ask for it.
-  return Object.assign(db, { eraseDeletedText: () => {}, lockOf: (userId) => userId });
+  return Object.assign(db, { eraseDeletedText: () => {}, lockOf: (userId) => userId, undecoded: (text) => text });
 }

@@ -2,7 +2,7 @@ import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
 import { sqliteEraser } from './sqlite_eraser.js';
 
 export const isSqliteBusy = ({ code }) => /^SQLITE_BUSY/.test(code);
@@ -72,5 +72,9 @@ export async function openSqlite(path, { lockWait, migrate }) {
   const eraseDeletedText = sqliteEraser(db, database);
   // The last process may have been killed before it could.
   eraseDeletedText();
-  return Object.assign(db, { eraseDeletedText, lockOf: () => 'database' });
+  return Object.assign(db, {
+    eraseDeletedText,
+    lockOf: () => 'database',
+    undecoded: (text) => sql`cast(${text} as blob)`,
+  });
 }

@@ -14,9 +14,10 @@ const PULL = query({
   verify: { const: 'true' },
 });
 
-// The quickest setting, which leaves a page at about a sixth of its size.
+// The quickest settings. An ordinary page takes about a millisecond, less than handing it to a thread would.
 const COMPRESSION = {
   globalDecompression: false,
+  syncThreshold: 512 * 1024,
   zlibOptions: { level: 1 },
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
