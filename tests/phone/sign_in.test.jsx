@@ -51,6 +51,21 @@ test('the code field is there after a restart that came between the letter and t
   receipt.open();
 });
 
+test('a guest who asked for a code comes back to its field, unless they went on as a guest', async () => {
+  await launch();
+  await tap('continue-guest');
+  await tap('tab-diary');
+  await tap('sign-in');
+  await send(newEmail());
+  await screen.findByTestId('code-input');
+  await killAndRestart();
+  await screen.findByTestId('code-input');
+  await tap('continue-guest');
+  await killAndRestart();
+  await screen.findByTestId('peak-search');
+  expect(screen.queryByTestId('code-input')).toBeNull();
+});
+
 test('a restart brings back no field for a code that has expired, or was never sent', async () => {
   await launch();
   await setOnline(false);
