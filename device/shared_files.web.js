@@ -1,2 +1,2 @@
 /** A browser shares from memory, and leaves no file. */
-export function removeSharedFiles() {}
+export async function removeSharedFiles() {}

@@ -1,4 +1,9 @@
-import { DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Toast } from '../components/sheets/toast';
@@ -12,6 +17,7 @@ import { useSession } from '../state/diary_hooks';
 import { useOverlays } from '../state/overlays';
 import { account } from '../state/services';
 import { useSettings } from '../state/settings';
+import { awaitedAddress } from '../state/use_sign_in';
 import { useWording } from '../state/use_wording';
 import { backArrow } from './back_arrow';
 import { screenLayout } from './screen_layout';
@@ -56,7 +62,9 @@ function Screens() {
   const { t, localText } = useWording();
   const isSignedIn = Boolean(useSession());
   // An exported diary must not stay in the cache once its account has left the phone.
-  useEffect(() => void (isSignedIn || removeSharedFiles()), [isSignedIn]);
+  useEffect(() => {
+    if (!isSignedIn) removeSharedFiles().catch(() => {});
+  }, [isSignedIn]);
   const isGuest = useSettings((settings) => settings.guest);
   const bare = { headerShown: false, title: t('app.name') };
   const peakTitle = ({ route }) => ({ title: localText(findPeak(route.params?.id) ?? {}, 'name') ?? t('climb.peak') });
@@ -90,10 +98,17 @@ function UnderOverlays({ children }) {
 export function RootStack() {
   const language = useSettings((settings) => settings.language);
   useEffect(() => announceLanguage(language), [language]);
+  const navigation = useNavigationContainerRef();
+
+  // A guest's app may have been closed while they read the mail with their code.
+  function resumeSignIn() {
+    if (awaitedAddress() && navigation.getRootState().routeNames.includes('SignIn')) navigation.navigate('SignIn');
+  }
+
   return (
     <>
       <UnderOverlays>
-        <NavigationContainer theme={THEME} linking={LINKING}>
+        <NavigationContainer ref={navigation} onReady={resumeSignIn} theme={THEME} linking={LINKING}>
           <Screens />
         </NavigationContainer>
       </UnderOverlays>

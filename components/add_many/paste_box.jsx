@@ -8,6 +8,7 @@ import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { TextField } from '../controls/field';
 import { useTextWidth } from '../hooks/use_text_width';
+import { insertAtOnce } from './insert_at_once';
 
 const BOX_HEIGHT = 100;
 
@@ -27,6 +28,7 @@ export function PasteBox({ form }) {
   return (
     <View style={styles.column}>
       <TextField
+        ref={insertAtOnce}
         testID="many-text"
         label={t('many.paste')}
         placeholder={t('many.example')}

@@ -33,20 +33,21 @@ function problemOf({ choices, readings, impossibleDate }, climb, today) {
   return climbProblem(climb, today);
 }
 
-function asRow(entry, { order, edits }, today) {
+function asRow(entry, order, edit, today) {
   const { key, remark } = entry;
-  const climb = climbOfEntry(entry, order, edits[key]);
+  const climb = climbOfEntry(entry, order, edit);
   const problem = problemOf(entry, climb, today);
   // A row's section goes by the reading alone, so that it does not move when it is corrected.
-  const asRead = edits[key] ? problemOf(entry, climbOfEntry(entry, order), today) : problem;
+  const asRead = edit ? problemOf(entry, climbOfEntry(entry, order), today) : problem;
   const needsLook = remark || (asRead && asRead !== 'which_order');
   const section = asRead === 'no_peak' ? 'left_out' : needsLook ? 'to_check' : 'read';
-  const isCorrected = remark && edits[key]?.changes?.[CORRECTED_BY[remark.code] ?? 'climbed_on'] !== undefined;
+  const isCorrected = remark && edit?.changes?.[CORRECTED_BY[remark.code] ?? 'climbed_on'] !== undefined;
   return { key, entry, climb, problem, section, remark: isCorrected ? undefined : remark };
 }
 
 /** Tells whether the diary has a climb. Unless `exactly`, "2003" and "15 August 2003" are taken for the same one. */
 function diaryLookUp(climbs, exactly) {
+  if (climbs.length === 0) return () => false;
   const keyOf = (climb, length) => `${climb.peak_id} ${knownDate(climb).slice(0, length)}`;
   const whole = new Set(climbs.map((climb) => keyOf(climb)));
   if (exactly) return (climb) => whole.has(keyOf(climb));
@@ -54,23 +55,48 @@ function diaryLookUp(climbs, exactly) {
   return (climb) => vaguer.has(keyOf(climb)) || [4, 7, 10].some((length) => whole.has(keyOf(climb, length)));
 }
 
-/** The rows of a list that has been read, with the hiker's `answers`: `{ order, edits }`. */
-export function reviewList({ entries, isExport }, answers, climbs, today) {
-  const isInDiary = diaryLookUp(entries.length > 0 ? climbs : [], isExport);
+/** Remembers the last answer for each first argument, for as long as the other arguments stay the same. */
+function lastAnswer(compute) {
+  const answers = new WeakMap();
+  return (subject, ...inputs) => {
+    const last = answers.get(subject);
+    if (last?.inputs.every((input, at) => input === inputs[at])) return last.answer;
+    const answer = compute(subject, ...inputs);
+    answers.set(subject, { inputs, answer });
+    return answer;
+  };
+}
+
+// A tap changes one row of up to 5,000. The others keep their identity, and so are neither judged nor drawn again.
+const lookUpFor = lastAnswer(diaryLookUp);
+const judge = lastAnswer((entry, order, edit, today, isExport, isInDiary) => {
+  const row = asRow(entry, order, edit, today);
+  const { climb } = row;
+  if (row.problem) return { row };
+  if (entry.isUnclimbed) return { row, reason: 'unclimbed' };
+  if (isInDiary(climb)) return { row, reason: 'in_diary' };
+  // A diary may well hold two climbs that look alike, or one that was cut short. Its export must bring all back.
+  if (isExport) return { row };
+  if (TURNED_BACK.test(climb.notes)) return { row, reason: 'turned_back' };
+  return { row, likeness: `${climb.peak_id} ${knownDate(climb)} ${climb.notes}` };
+});
+const withTick = lastAnswer((row, reason, chosen) => ({
+  reason,
+  isTicked: !row.problem && (chosen ?? !reason),
+  ...row,
+}));
+
+/** The rows of a list that has been read, with the hiker's answers. */
+export function reviewList({ entries, isExport }, { order, edits }, climbs, today) {
+  const isInDiary = lookUpFor(climbs, isExport);
+  const editsByKey = new Map(Object.entries(edits));
   const seen = new Set();
-  function reasonFor({ entry, climb }) {
-    if (entry.isUnclimbed) return 'unclimbed';
-    if (isInDiary(climb)) return 'in_diary';
-    if (!isExport && TURNED_BACK.test(climb.notes)) return 'turned_back';
-    // A diary may well hold two climbs that look alike, and its export must bring both back.
-    const likeness = `${climb.peak_id} ${knownDate(climb)} ${climb.notes}`;
-    if (seen.has(likeness) && !isExport) return 'repeated';
-    seen.add(likeness);
-  }
   return entries.map((entry) => {
-    const row = asRow(entry, answers, today);
-    const reason = row.problem ? undefined : reasonFor(row);
-    return { ...row, reason, isTicked: !row.problem && (answers.edits[row.key]?.isTicked ?? !reason) };
+    const edit = editsByKey.get(entry.key);
+    const { row, reason, likeness } = judge(entry, order, edit, today, isExport, isInDiary);
+    const isRepeat = likeness && seen.has(likeness);
+    seen.add(likeness);
+    return withTick(row, isRepeat ? 'repeated' : reason, edit?.isTicked);
   });
 }
 

@@ -72,7 +72,8 @@ function ReviewList({ form }) {
           <Item form={form} item={item} isListed={listedIds.has(item.peak?.id)} today={today} />
         )}
         initialNumToRender={10}
-        windowSize={11}
+        maxToRenderPerBatch={5}
+        windowSize={reading ? 5 : 11}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         // On Android a clipped header loses its text box's focus.
