@@ -1,11 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../controls/app_text';
-import { colours, GUTTER, PINNED_SCALE, surfaces, TOUCH } from '../theme';
+import { DRAWER_MOTION, DrawerHeader, drawerPaper } from './drawer_header';
 import { MENDED_DRAGGING } from './mended_dragging';
-
-const MOTION = { duration: 220 };
 
 // The library takes a component, not an element, for the part that drags; the context gives it the current header.
 const HeaderContext = createContext(null);
@@ -15,28 +12,8 @@ const Handle = () => useContext(HeaderContext);
 const Paper = ({ style }) => <View style={[style, styles.paper]} />;
 
 /** The white sheet that slides up. It is dragged by its header, which leaves the content free to scroll. */
-export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
-  const header = (
-    <View
-      style={styles.handle}
-      onLayout={({ nativeEvent: { layout } }) => layout.height && onHeaderHeight(layout.height)}
-    >
-      <View style={styles.grip} />
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} kind="title" maxScale={PINNED_SCALE}>
-            {title}
-          </AppText>
-          {line && (
-            <AppText kind="small" colour="muted" maxScale={PINNED_SCALE}>
-              {line}
-            </AppText>
-          )}
-        </View>
-        {after}
-      </View>
-    </View>
-  );
+export function Drawer({ title, after, onHeaderHeight, ...rest }) {
+  const header = <DrawerHeader title={title} after={after} onHeight={onHeaderHeight} />;
   return (
     <HeaderContext value={header}>
       <BottomSheet
@@ -46,7 +23,7 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
         accessibilityLabel={null}
         // Leaves the clipping to the parent, which must use CLIP: the library's own kind lets a browser scroll it.
         detached
-        animationConfigs={MOTION}
+        animationConfigs={DRAWER_MOTION}
         backgroundComponent={Paper}
         handleComponent={Handle}
         enableContentPanningGesture={false}
@@ -59,15 +36,5 @@ export function Drawer({ title, line, after, onHeaderHeight, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  paper: {
-    ...surfaces.floating,
-    backgroundColor: colours.white,
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
-    pointerEvents: 'none',
-  },
-  handle: { paddingTop: 8, paddingBottom: 4 },
-  grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colours.rock },
-  header: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
-  titles: { flex: 1 },
+  paper: { ...drawerPaper, pointerEvents: 'none' },
 });
