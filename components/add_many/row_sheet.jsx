@@ -1,4 +1,3 @@
-import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { useState } from 'react';
 import { findPeak } from '../../rules/catalogue.js';
 import { dayProblem, notesProblem } from '../../rules/climb.js';
@@ -10,9 +9,9 @@ import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { Button } from '../controls/button';
 import { ClimbDateField } from '../controls/climb_date_field';
-import { Field, Problem } from '../controls/field';
+import { Problem } from '../controls/field';
 import { NotesField } from '../controls/notes_field';
-import { PickerButton } from '../controls/picker_button';
+import { PeakField } from '../controls/peak_field';
 import { PeakPicker } from '../sheets/peak_picker';
 import { Sheet, SheetFields, SheetFooter } from '../sheets/sheet';
 
@@ -49,7 +48,7 @@ export function TickSheet({ form, peakId }) {
 
 /** Corrects one row of a pasted list. A row with no peak opens on the picker. */
 export function EntrySheet({ form, entry }) {
-  const { t, fullName } = useWording();
+  const { t } = useWording();
   const order = useFormState(form, (state) => state.order);
   const edit = useFormState(form, ({ edits }) => edits[entry.key]);
   const [changingPeak, setChangingPeak] = useState(false);
@@ -76,15 +75,7 @@ export function EntrySheet({ form, entry }) {
           <AppText kind="small" colour="muted" numberOfLines={3}>
             {t('many.source', { text: entry.source })}
           </AppText>
-          <Field label={t('climb.peak')}>
-            <PickerButton
-              testID="many-change-peak"
-              label={t('climb.peak')}
-              value={fullName(findPeak(climb.peak_id))}
-              icon={faChevronDown}
-              onPress={() => setChangingPeak(true)}
-            />
-          </Field>
+          <PeakField testID="many-change-peak" peakId={climb.peak_id} onPress={() => setChangingPeak(true)} />
         </DateAndNotes>
       )}
     </Sheet>
