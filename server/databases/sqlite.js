@@ -14,22 +14,24 @@ class WaitingDriver extends SqliteDriver {
     Object.assign(this, { database, lockWait });
   }
 
-  async acquireConnection() {
-    const connection = await super.acquireConnection();
-    return {
-      executeQuery: (query) => connection.executeQuery(query).catch((error) => this.retry(connection, query, error)),
-    };
+  async init() {
+    await super.init();
+    // There is one connection, which is lent to one query or transaction at a time.
+    const connection = await this.acquireConnection();
+    const execute = connection.executeQuery.bind(connection);
+    connection.executeQuery = (query) => execute(query).catch((error) => this.retry(() => execute(query), error));
+    await this.releaseConnection();
   }
 
-  async retry(connection, query, firstError) {
+  async retry(execute, firstError) {
     const deadline = performance.now() + this.lockWait;
     let error = firstError;
     while (isSqliteBusy(error) && !this.database.inTransaction && performance.now() < deadline) {
-      await super.releaseConnection();
+      await this.releaseConnection();
       await pause(1 + Math.random() * 20);
-      await super.acquireConnection();
+      await this.acquireConnection();
       try {
-        return await connection.executeQuery(query);
+        return await execute();
       } catch (next) {
         error = next;
       }
