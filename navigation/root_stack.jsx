@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Toast } from '../components/sheets/toast';
 import { Underlay } from '../components/sheets/underlay';
-import { colours, fonts } from '../components/theme';
+import { colours, fonts, PAGE_PRESENTATION } from '../components/theme';
 import { announceLanguage } from '../device/language';
 import { removeSharedFiles } from '../device/shared_files';
 import { findPeak } from '../rules/catalogue.js';
@@ -78,10 +78,12 @@ function Screens() {
       {isSignedIn || isGuest ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={bare} />
-          <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
-          <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
-          <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
-          <Stack.Screen name="AddMany" component={AddManyPage} options={{ title: t('many.title') }} />
+          <Stack.Group screenOptions={{ presentation: PAGE_PRESENTATION }}>
+            <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
+            <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
+            <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
+            <Stack.Screen name="AddMany" component={AddManyPage} options={{ title: t('many.title') }} />
+          </Stack.Group>
           {!isSignedIn && <Stack.Screen name="SignIn" component={WelcomeScreen} options={bare} />}
         </>
       ) : (

@@ -1,16 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { CrashGuard } from '../components/crash_guard';
+import { colours, OUT_OF_VIEW } from '../components/theme';
 import { WordingProvider } from '../state/use_wording';
 
-function ScreenWording({ children }) {
-  return <WordingProvider outOfView={!useIsFocused()}>{children}</WordingProvider>;
+function ScreenFrame({ children }) {
+  const outOfView = !useIsFocused();
+  return (
+    <View style={[styles.screen, outOfView && styles.outOfView]}>
+      <WordingProvider outOfView={outOfView}>{children}</WordingProvider>
+    </View>
+  );
 }
 
 /** Wraps every screen. A crash stays inside its screen, with a button that leads back. */
 export function screenLayout({ navigation, children }) {
   return (
-    <ScreenWording>
+    <ScreenFrame>
       <CrashGuard onLeave={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashGuard>
-    </ScreenWording>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  outOfView: OUT_OF_VIEW,
+});

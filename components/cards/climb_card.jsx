@@ -23,7 +23,7 @@ function SyncMark({ state }) {
   const { t } = useWording();
   const { shape, colour } = SYNC_MARKS[state];
   return (
-    <View style={styles.mark}>
+    <View testID="sync-mark" style={styles.mark}>
       <Icon shape={shape} size={14} colour={colour} />
       <AppText kind="tiny" colour={colour}>
         {t(`sync.${state}`)}
