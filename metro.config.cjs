@@ -11,6 +11,11 @@ function requireApiAddress({ dev, platform }) {
   );
 }
 
+// The first screen uses a small part of these, so their modules run when first needed. All others run as they are
+// imported: for sheets and the map, "when first needed" would be during a tap. Metro takes only a list of exceptions.
+const RUN_WHEN_NEEDED = /node_modules.(i18n-js|lodash|@react-navigation|react-native-screens|react-native-web)[\\/]/;
+const inlineRequires = { blockList: new Proxy({}, { has: (_, path) => !RUN_WHEN_NEEDED.test(path) }) };
+
 module.exports = {
   ...config,
   // Metro's cache is shared by every checkout on a machine, yet it holds the bundled map's path and the API's address.
@@ -18,9 +23,10 @@ module.exports = {
   transformer: {
     ...config.transformer,
     // Every bundle passes through here, be it for `expo export`, Gradle or Xcode.
-    getTransformOptions(entryPoints, options, ...rest) {
+    async getTransformOptions(entryPoints, options, ...rest) {
       requireApiAddress(options);
-      return config.transformer.getTransformOptions(entryPoints, options, ...rest);
+      const { transform } = await config.transformer.getTransformOptions(entryPoints, options, ...rest);
+      return { transform: { ...transform, inlineRequires } };
     },
   },
 };
