@@ -25,6 +25,7 @@ export function createPosition({ locator, clock, permission }) {
   let cancelLinger = () => {};
 
   function stopWatching() {
+    cancelLinger();
     watch?.end();
     watch = null;
     if (store.getState().status === 'live') store.setState({ status: 'searching' });
@@ -113,7 +114,7 @@ export function createPosition({ locator, clock, permission }) {
       refresh();
       return () => {
         users -= 1;
-        if (users === 0) cancelLinger = clock.after(LINGER_MS, stopWatching);
+        if (users === 0 && watch) cancelLinger = clock.after(LINGER_MS, stopWatching);
       };
     },
 

@@ -109,3 +109,12 @@ test('a permission or service that is taken away hides the position', async () =
     assert.deepEqual([state(), phone.watches.size], [{ status, fix: null, latestFix: null }, 0]);
   }
 });
+
+test('an app that has stopped leaves no timer running, whether its screens close before or after', async () => {
+  const [early, late] = [await watched(), await watched()];
+  early.release();
+  early.position.setInFront(false);
+  late.position.setInFront(false);
+  late.release();
+  assert.deepEqual([early.clock.timers.size, late.clock.timers.size], [0, 0]);
+});
