@@ -6,13 +6,7 @@ import * as fc from 'fast-check';
 import { emptyDatabase, onPostgres, outsider } from '../support/databases.js';
 import { eventually } from '../support/eventually.js';
 import { climbBody } from '../support/samples.js';
-import { startServer } from '../support/server_process.js';
-
-async function serverOn(t, DATABASE_URL) {
-  const server = await startServer({ DATABASE_URL });
-  t.after(() => server.stop('SIGKILL'));
-  return server;
-}
+import { serverOn } from '../support/server_process.js';
 
 const DELETED = { deleted: true, updated_at: '2026-07-02T00:00:00.000Z' };
 

@@ -6,13 +6,7 @@ import { test } from 'node:test';
 import { emptyDatabase, outsider } from '../support/databases.js';
 import { eventually } from '../support/eventually.js';
 import { climbBody, manyClimbs, newEmail } from '../support/samples.js';
-import { startServer } from '../support/server_process.js';
-
-async function serverOn(t, DATABASE_URL) {
-  const server = await startServer({ DATABASE_URL });
-  t.after(() => server.stop('SIGKILL'));
-  return server;
-}
+import { serverOn } from '../support/server_process.js';
 
 async function twoServers(t) {
   const database = await emptyDatabase();

@@ -47,3 +47,10 @@ export async function startServer(settings) {
     },
   };
 }
+
+/** The server on a database that outlives it, until test `t` ends. */
+export async function serverOn(t, DATABASE_URL) {
+  const server = await startServer({ DATABASE_URL });
+  t.after(() => server.stop('SIGKILL'));
+  return server;
+}
