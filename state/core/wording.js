@@ -9,23 +9,24 @@ import { compassPoint, distanceKm } from '../../rules/distance.js';
 const LOCALES = { en: 'en-GB', bg: 'bg-BG' };
 const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1, useGrouping: false };
 
-/** Intl's formatters are slow to make, so each waits until it is needed. */
-function once(make) {
-  let made;
-  return () => (made ??= make());
+/** Works each result out once, when it is first needed: formatters are slow to make, and rows repeat their words. */
+function remembered(make) {
+  const made = new Map();
+  return (input) => made.get(input) ?? made.set(input, make(input)).get(input);
 }
 
 /** Everything that turns data into words, for one language. */
 export function createWording(language) {
   // Bulgarian counts as English does (one, other), so the library's default plural rule serves both.
   const i18n = new I18n({ [language]: { en, bg }[language] }, { locale: language });
-  const t = (key, values) => i18n.t(key, values);
+  const fixedText = remembered((key) => i18n.t(key));
+  const t = (key, values) => (values ? i18n.t(key, values) : fixedText(key));
   const locale = LOCALES[language];
-  const decimals = once(() => new Intl.NumberFormat(locale, ONE_DECIMAL));
+  const decimals = remembered(() => new Intl.NumberFormat(locale, ONE_DECIMAL));
   const dateWriter = (parts) => {
-    const format = once(() => new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' }));
+    const format = remembered(() => new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' }));
     // Read and written in the same zone, so the phone's own cannot move the day.
-    return (day) => format().format(new Date(`${day}T12:00:00Z`));
+    return remembered((day) => format().format(new Date(`${day}T12:00:00Z`)));
   };
   const day = dateWriter({ day: 'numeric', month: 'long', year: 'numeric' });
   const monthOfYear = dateWriter({ month: 'long', year: 'numeric' });
@@ -48,7 +49,7 @@ export function createWording(language) {
     localText,
     km,
     day,
-    metres: (value) => t('units.metres', { value }),
+    metres: remembered((value) => t('units.metres', { value })),
     climbDate,
     monthName,
     weekday: dateWriter({ weekday: 'long' }),
