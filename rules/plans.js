@@ -1,3 +1,6 @@
+import { findPeak } from './catalogue.js';
+import { localDay, localNoon } from './days.js';
+
 // A plan is fulfilled by a climb rather than deleted by it. So it also leaves the plan of a phone that had not
 // synced, and comes back if the climb was a slip.
 
@@ -22,3 +25,44 @@ export function openPlans(plans, climbs) {
   }
   return [...open.values()].sort(byDayAndPosition);
 }
+
+/** Open plans as outings, each `{ day, peaks }`. The peaks that have no day come last, with a `day` of null. */
+export function outingsOf(plans) {
+  const outings = [];
+  for (const { id, planned_on: day = null } of plans) {
+    if (outings.at(-1)?.day !== day) outings.push({ day, peaks: [] });
+    outings.at(-1).peaks.push(findPeak(id));
+  }
+  return outings;
+}
+
+export const peaksOn = (plans, day) => outingsOf(plans).find((outing) => outing.day === day)?.peaks ?? [];
+
+export const hasPassed = ({ day }, today) => day !== null && day < today;
+
+/** Each peak with its `number` in its day and the `previous` peak of that day. One with no day has neither. */
+export const stopsOf = ({ day, peaks }) =>
+  peaks.map((peak, index) => (day ? { peak, day, number: index + 1, previous: peaks[index - 1] } : { peak }));
+
+const [SUNDAY, SATURDAY] = [0, 6];
+
+/** The next Saturday and Sunday, the sooner first. Today counts, so on a Sunday that Saturday is six days off. */
+export function weekendDays(today) {
+  const next = (weekday) => {
+    const noon = localNoon(today);
+    return localDay(noon.setDate(noon.getDate() + ((weekday - noon.getDay() + 7) % 7)));
+  };
+  const days = [
+    { name: 'saturday', day: next(SATURDAY) },
+    { name: 'sunday', day: next(SUNDAY) },
+  ];
+  return days[0].day < days[1].day ? days : days.reverse();
+}
+
+/** The ids in their order once the one at `index` has changed places with the one before it. */
+export const movedUp = (ids, index) => [
+  ...ids.slice(0, index - 1),
+  ids[index],
+  ids[index - 1],
+  ...ids.slice(index + 1),
+];
