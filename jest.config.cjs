@@ -4,6 +4,7 @@ const NEEDS_BABEL = [
   'p-limit',
   'yocto-queue',
   'geodesy',
+  'uuid',
 ];
 
 const APP_CODE = '^(?!.*/(node_modules|tests/phone)/).+\\.jsx?$';

@@ -12,7 +12,8 @@ export function peakPerRegion(language) {
   return alphabetically(new Map(PEAKS.map((peak) => [peak.region_en, peak])).values(), 'region', language);
 }
 
-export function hasStatus(peak, status, climbed) {
+export function hasStatus(peak, status, climbed, plans) {
+  if (status === 'planned') return plans.some(({ id }) => id === peak.id);
   return !status || climbed.has(peak.id) === (status === 'climbed');
 }
 
@@ -22,13 +23,13 @@ export function orderOf({ query, sort }, mayLocate) {
   return chosen === 'match' && query.trim() === '' ? 'elevation' : chosen;
 }
 
-export function listPeaks({ query, range, region, difficulty, status, sort }, { climbed, language, position }) {
+export function listPeaks({ query, range, region, difficulty, status, sort }, { climbed, plans, language, position }) {
   const peaks = searchPeaks(query).filter(
     (peak) =>
       (!range || peak.range_id === range) &&
       (!region || peak.region_en === region) &&
       (!difficulty || peak.difficulty === difficulty) &&
-      hasStatus(peak, status, climbed),
+      hasStatus(peak, status, climbed, plans),
   );
   if (sort === 'distance' && position) return byDistance(peaks, position);
   if (sort === 'elevation') return peaks.sort((a, b) => b.elevation_m - a.elevation_m);

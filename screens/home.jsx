@@ -12,6 +12,7 @@ import { AddManyButton } from '../components/controls/add_many_button';
 import { LogButton } from '../components/controls/log_button';
 import { RuledHeading, SectionHeading } from '../components/layout/headings';
 import { Page, TabFrame } from '../components/layout/page';
+import { NextOutingCard, PassedDayQuestion } from '../components/plans/home_plan_cards';
 import { summarise } from '../rules/progress.js';
 import { useClimbed, useDiaryIsUnknown, useSession } from '../state/diary_hooks';
 import { usePositionWatch } from '../state/position_hooks';
@@ -37,6 +38,7 @@ export function HomeScreen() {
         <SummitApproachCard />
         <DiaryNoticeCard />
         <DraftOfferCard />
+        <PassedDayQuestion />
         <ProgressCard summary={summary} climbed={climbed} unknown={unknown} />
         {!session && <InvitationCard />}
         {isEmpty && <EmptyCard text={t('home.empty')} />}
@@ -44,6 +46,7 @@ export function HomeScreen() {
         {isEmpty && <AddManyButton />}
         {!unknown && (
           <>
+            <NextOutingCard />
             <SuggestionCards />
             <LatestClimbCards />
             <SectionHeading>{t('home.ranges')}</SectionHeading>

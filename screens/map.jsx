@@ -9,7 +9,9 @@ import { MapSheet } from '../components/map/map_sheet';
 import { PeakMap } from '../components/map/peak_map';
 import { CLIP, colours } from '../components/theme';
 import { findPeak } from '../rules/catalogue.js';
+import { peaksOn } from '../rules/plans.js';
 import { MapProvider, useMap } from '../state/map_hooks';
+import { usePlans } from '../state/plan_hooks';
 import { usePositionWatch } from '../state/position_hooks';
 import { position } from '../state/services';
 import { useSettings } from '../state/settings';
@@ -29,6 +31,17 @@ function RequestedPeak({ peak, navigation }) {
   return null;
 }
 
+/** Shows the planned day that Home asks for, once. The store may not have heard of its peaks yet. */
+function RequestedDay({ day, navigation }) {
+  const map = useMap();
+  const plans = usePlans();
+  useLayoutEffect(() => {
+    map.showOuting(peaksOn(plans, day));
+    navigation.setParams({ day: undefined });
+  }, [map, plans, day, navigation]);
+  return null;
+}
+
 export function MapScreen({ route, navigation }) {
   const [size, onLayout] = useSize();
   const { top } = useSafeAreaInsets();
@@ -39,6 +52,7 @@ export function MapScreen({ route, navigation }) {
       {size && (
         <MapProvider {...size} statusBar={top}>
           <RequestedPeak peak={findPeak(route.params?.peak)} navigation={navigation} />
+          {route.params?.day && <RequestedDay day={route.params.day} navigation={navigation} />}
           <PeakMap>
             <MapControls />
           </PeakMap>

@@ -11,16 +11,24 @@ import { Page, TabFrame } from '../components/layout/page';
 import { Panorama } from '../components/pictures/panorama';
 import { findPeak } from '../rules/catalogue.js';
 import { openSheet } from '../state/overlays';
+import { useGrantPlan } from '../state/plan_hooks';
 import { account } from '../state/services';
 import { changeSetting } from '../state/settings';
 import { stopAwaitingCode } from '../state/use_sign_in';
 import { useWording } from '../state/use_wording';
 
-/** The first screen, and the one that a guest is sent to. `log` names the peak whose form they were after. */
+/** The first screen, and the one that a guest is sent to. They were after the form to `log` a peak, or to `plan` one. */
 export function WelcomeScreen({ route, navigation }) {
   const { t } = useWording();
   const ended = useStore(account.store, (state) => state.ended);
-  const log = route.params?.log;
+  const { log, plan } = route.params ?? {};
+  const prompt = (log && t('sign_in.to_log')) || (plan && t('plans.sign_in'));
+  const grantPlan = useGrantPlan();
+
+  function goOn() {
+    if (log) openSheet('climb', { peakId: findPeak(log)?.id });
+    if (plan) grantPlan(route.params);
+  }
 
   function browse() {
     stopAwaitingCode();
@@ -35,9 +43,9 @@ export function WelcomeScreen({ route, navigation }) {
           <LanguageChoice style={styles.languages} />
           <Panorama />
           <RuledHeading title={t('app.name')} line={t('app.tagline')} />
-          {log && <NoticeCard testID="sign-in-prompt" text={t('sign_in.to_log')} />}
-          {ended && !log && <NoticeCard text={t(`account.${ended}`)} />}
-          <SignInCard onSignedIn={() => log && openSheet('climb', { peakId: findPeak(log)?.id })} />
+          {prompt && <NoticeCard testID="sign-in-prompt" text={prompt} />}
+          {ended && !prompt && <NoticeCard text={t(`account.${ended}`)} />}
+          <SignInCard onSignedIn={goOn} />
           <Button testID="continue-guest" kind="link" label={t('sign_in.guest')} onPress={browse} />
           <AppText kind="tiny" colour="muted" centred>
             {t('about.independent')}

@@ -7,6 +7,7 @@ import { createWording } from './core/wording.js';
 import { useClimbed } from './diary_hooks';
 import { createMapStore } from './map_store.js';
 import { showToast } from './overlays';
+import { usePlans } from './plan_hooks';
 import { position, useLaunch } from './services';
 import { changeSetting, useSettings } from './settings';
 
@@ -15,10 +16,10 @@ const USUAL_HEIGHTS = { chipsHeight: 44, headerHeight: 64 };
 
 const MapContext = createContext(null);
 
-const openMap = (screen, climbed) =>
+const openMap = (screen, diary) =>
   createMapStore({
     frame: { ...USUAL_HEIGHTS, ...screen },
-    climbed,
+    ...diary,
     position,
     settings: { read: useSettings.getState, change: changeSetting },
     hasGoogle: hasGoogleMaps(),
@@ -29,14 +30,15 @@ const openMap = (screen, climbed) =>
 /** Holds the map's store, and feeds it only while the map is in view, so that a hidden map does no work. */
 export function MapProvider({ width, height, statusBar, children }) {
   const climbed = useClimbed();
+  const plans = usePlans();
   const isFocused = useIsFocused();
-  const [map] = useState(() => openMap({ width, height, statusBar }, climbed));
+  const [map] = useState(() => openMap({ width, height, statusBar }, { climbed, plans }));
 
   useFocusEffect(map.show);
   useLayoutEffect(() => map.measure({ width, height, statusBar }), [map, width, height, statusBar]);
   useEffect(() => {
-    if (isFocused) map.setClimbed(climbed);
-  }, [map, isFocused, climbed]);
+    if (isFocused) map.setDiary({ climbed, plans });
+  }, [map, isFocused, climbed, plans]);
 
   return <MapContext value={map}>{children}</MapContext>;
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { PEAKS } from '../rules/catalogue.js';
+import { findPeak, PEAKS } from '../rules/catalogue.js';
 import { isCamera, isOnBundledMap, isSameView, keepOnBundledMap, zoomInAt } from '../rules/map/camera.js';
 import { centreOn, frameAll, frameCountry, frameHiker, frameNeighbours, framePeak } from '../rules/map/framing.js';
 import { clearMargins, LOWERED, mapSize, RAISED, RESTING } from '../rules/map/layout.js';
@@ -8,19 +8,22 @@ import { isDoubleTap, peaksUnderTap } from '../rules/map/taps.js';
 import { hasStatus } from '../rules/peak_filters.js';
 
 /** The chips' choices. Null is every peak. */
-export const STATUSES = [null, 'unclimbed', 'climbed'];
+export const STATUSES = [null, 'unclimbed', 'climbed', 'planned'];
 
 const PILE_PEAKS_IN_VIEW = 4;
 const POSITION_FAILURES = ['denied', 'services_off', 'timed_out'];
 const LIST = { selected: null, pile: null };
 
-const peaksWith = (status, climbed) => PEAKS.filter((peak) => hasStatus(peak, status, climbed));
+/** Planned peaks come in the plan's order. */
+const peaksUnderChip = ({ status, climbed, plans }) =>
+  status === 'planned' ? plans.map(({ id }) => findPeak(id)) : PEAKS.filter((peak) => hasStatus(peak, status, climbed));
 const viewAt = ({ frame, stop, showsTrailsNote }) => ({
   size: mapSize(frame, stop),
   margins: clearMargins(frame, showsTrailsNote),
 });
 
 const wholeCountry = (state) => frameCountry(viewAt({ ...state, showsTrailsNote: false }));
+const frameChip = (view, state) => (state.peaks.length > 0 ? frameAll(state.peaks, view) : wholeCountry(state));
 const needsTrailsNote = (renderer, mapView) => renderer === 'bundled' && !mapView?.knows_no_trails;
 
 function withinReach({ lat, lon, zoom }, { renderer, frame, stop }) {
@@ -30,7 +33,7 @@ function withinReach({ lat, lon, zoom }, { renderer, frame, stop }) {
 function openingState(given, { map_view, last_map_region, location_permission }) {
   const status = STATUSES.includes(map_view?.status) ? map_view.status : null;
   const origin = restoredOrigin(map_view?.origin);
-  const state = { ...given, ...LIST, stop: RESTING, status, origin, peaks: peaksWith(status, given.climbed) };
+  const state = { ...given, ...LIST, stop: RESTING, status, origin, peaks: peaksUnderChip({ ...given, status }) };
   const canReturn = isCamera(last_map_region) && (origin || location_permission !== 'denied');
   const camera = withinReach(canReturn ? last_map_region : wholeCountry(state), state);
   return { ...state, camera: { ...camera, serial: 0 }, showsTrailsNote: needsTrailsNote(given.renderer, map_view) };
@@ -43,7 +46,7 @@ function openingState(given, { map_view, last_map_region, location_permission })
  * A renderer goes to `camera` whenever its `serial` changes, and reports each rest with the serial that it has drawn.
  * `announce` is given the key of a text to show.
  */
-export function createMapStore({ frame, climbed, position, settings, hasGoogle, isOnline, announce }) {
+export function createMapStore({ frame, climbed, plans, position, settings, hasGoogle, isOnline, announce }) {
   let prefersBundled = false;
   let awaitsFix = false;
   let positionStatus = position.store.getState().status;
@@ -53,7 +56,7 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
   const bestRenderer = () => (hasGoogle && !prefersBundled && isOnline() ? 'google' : 'bundled');
   const store = createStore(() =>
     openingState(
-      { frame, climbed, hasGoogle, fix: position.store.getState().fix, renderer: bestRenderer() },
+      { frame, climbed, plans, hasGoogle, fix: position.store.getState().fix, renderer: bestRenderer() },
       settings.read(),
     ),
   );
@@ -65,13 +68,21 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     awaitsFix = false;
     const before = getState();
     const next = { ...before, ...fields };
-    if (next.status !== before.status) next.peaks = peaksWith(next.status, next.climbed);
+    if (next.status !== before.status) next.peaks = peaksUnderChip(next);
     if (aim) next.camera = { ...withinReach(aim(viewAt(next), next), next), serial: before.camera.serial + 1 };
     setState(next);
     if (next.status !== before.status || next.origin !== before.origin) {
       remember({ status: next.status, origin: storedOrigin(next.origin) });
     }
   }
+
+  /** The plan is not in order of distance, so it gives way to every peak. */
+  const listFrom = (origin) => ({
+    ...LIST,
+    origin,
+    stop: RESTING,
+    ...(getState().status === 'planned' && { status: null }),
+  });
 
   function select(peak, fields) {
     change({ ...LIST, selected: peak, stop: RESTING, ...fields }, (view, { camera, fix }) =>
@@ -128,10 +139,9 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     store,
     select: (peak) => select(peak),
     showList: () => change(LIST),
-    filter: (status) => change({ ...LIST, status }),
+    filter: (status) => change({ ...LIST, status }, status === 'planned' && getState().plans.length > 0 && frameChip),
     removeOrigin: () => change({ origin: null }),
-    fit: () =>
-      change({}, (view, state) => (state.peaks.length > 0 ? frameAll(state.peaks, view) : wholeCountry(state))),
+    fit: () => change({}, frameChip),
     setStop: (stop) => setState({ stop }),
     toggleSheet: () => setState(({ stop }) => ({ stop: stop === RESTING ? RAISED : RESTING })),
 
@@ -152,8 +162,11 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
       if (Object.keys(sizes).some((name) => sizes[name] !== before[name])) setState({ frame: { ...before, ...sizes } });
     },
 
-    setClimbed(next) {
-      if (next !== getState().climbed) setState(({ status }) => ({ climbed: next, peaks: peaksWith(status, next) }));
+    /** `diary` is `{ climbed, plans }`. */
+    setDiary(diary) {
+      const { status, climbed, plans, peaks } = getState();
+      const isAffected = status === 'planned' ? diary.plans !== plans : diary.climbed !== climbed;
+      setState({ ...diary, peaks: isAffected ? peaksUnderChip({ ...diary, status }) : peaks });
     },
 
     switchRenderer() {
@@ -164,9 +177,13 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     /** From a peak's page: the peak must show even if the chips were hiding it. */
     reveal: (peak) => select(peak, !getState().peaks.includes(peak) && { status: null }),
 
+    /** From Home: the plan, with one day's peaks in view. */
+    showOuting: (peaks) =>
+      change({ ...LIST, status: 'planned', stop: RESTING }, (view, state) => frameChip(view, { ...state, peaks })),
+
     /** From a peak, a town or a start. */
     measureFrom(origin) {
-      change({ ...LIST, origin, stop: RESTING }, (view, { peaks }) => frameNeighbours(origin, peaks, view));
+      change(listFrom(origin), (view, { peaks }) => frameNeighbours(origin, peaks, view));
     },
 
     async locate() {
@@ -208,7 +225,7 @@ export function createMapStore({ frame, climbed, position, settings, hasGoogle, 
     hold({ lat, lon }) {
       // The rising sheet could cover the pin.
       const aim = getState().stop === LOWERED && ((view, { camera }) => centreOn({ lat, lon }, camera.zoom, view));
-      change({ ...LIST, origin: { lat, lon }, stop: RESTING }, aim);
+      change(listFrom({ lat, lon }), aim);
     },
   };
 }

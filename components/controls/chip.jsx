@@ -4,11 +4,12 @@ import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { AppText } from './app_text';
 
-export function Chip({ label, active, icon, maxScale, ...rest }) {
+/** Chips that are `snug` share their row's width, down to a narrow margin round each label. */
+export function Chip({ label, active, icon, maxScale, snug, ...rest }) {
   const ink = active ? 'white' : 'navy';
   return (
-    <Tappable aria-label={label} style={styles.target} {...rest}>
-      <View style={[styles.pill, active && styles.active]}>
+    <Tappable aria-label={label} style={[styles.target, snug && styles.snugTarget]} {...rest}>
+      <View style={[styles.pill, snug && styles.snugPill, active && styles.active]}>
         <AppText kind={active ? 'smallStrong' : 'small'} colour={ink} maxScale={maxScale} style={styles.label}>
           {label}
         </AppText>
@@ -23,7 +24,7 @@ export function ChipRow({ style, ...rest }) {
 }
 
 /** One choice among `options`, each `{ value, label, testID }`. */
-export function ChipChoice({ label, options, value, onChoose, maxScale, style }) {
+export function ChipChoice({ label, options, value, onChoose, maxScale, snug, style }) {
   return (
     <ChipRow role="radiogroup" aria-label={label} style={style}>
       {options.map((option) => (
@@ -34,6 +35,7 @@ export function ChipChoice({ label, options, value, onChoose, maxScale, style })
           active={option.value === value}
           label={option.label}
           maxScale={maxScale}
+          snug={snug}
           testID={option.testID}
           onPress={() => onChoose(option.value)}
         />
@@ -56,6 +58,8 @@ const styles = StyleSheet.create({
     borderColor: colours.teal,
     backgroundColor: colours.white,
   },
+  snugTarget: { flexGrow: 1 },
+  snugPill: { justifyContent: 'center', paddingHorizontal: 4 },
   active: { backgroundColor: colours.navy, borderColor: colours.navy },
   label: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ function optionsByFilter({ t, localText, language }) {
     range: () => RANGES.map((range) => ({ value: range.id, label: localText(range, 'name') })),
     region: () => peakPerRegion(language).map((peak) => ({ value: peak.region_en, label: localText(peak, 'region') })),
     difficulty: () => DIFFICULTIES.map(named('difficulty')),
-    status: () => ['unclimbed', 'climbed'].map(named('status')),
+    status: () => ['unclimbed', 'climbed', 'planned'].map(named('status')),
   };
 }
 

@@ -4,7 +4,7 @@ import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { isSameView } from '../../rules/map/camera.js';
 import { Svg } from '../pictures/svg';
 import { GoogleMarkers, toCoordinate } from './google_markers';
-import { Names, RingsAndLines } from './scene_drawing';
+import { Names, Numbers, RingsAndLines } from './scene_drawing';
 
 const toPlace = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 const toCamera = (view) => ({ center: toCoordinate(view), zoom: view.zoom, heading: 0, pitch: 0, altitude: 0 });
@@ -71,6 +71,7 @@ export function GoogleMap({ camera, size, scene, label, onRest, onTouch, onTap, 
             <RingsAndLines {...drawing} />
           </Svg>
           <Names {...drawing} />
+          <Numbers {...drawing} />
         </View>
       )}
     </View>

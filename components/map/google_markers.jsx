@@ -11,6 +11,10 @@ const IMAGES = {
   unclimbed: require('../../assets/images/markers/unclimbed.png'),
   climbed_selected: require('../../assets/images/markers/climbed_selected.png'),
   unclimbed_selected: require('../../assets/images/markers/unclimbed_selected.png'),
+  planned: require('../../assets/images/markers/planned.png'),
+  numbered: require('../../assets/images/markers/numbered.png'),
+  planned_selected: require('../../assets/images/markers/planned_selected.png'),
+  numbered_selected: require('../../assets/images/markers/numbered_selected.png'),
 };
 const CENTRED = { x: 0.5, y: 0.5 };
 const UNUSED = { lat: 0, lon: 0, art: 'start' };

@@ -13,11 +13,13 @@ import { colours, surfaces } from '../theme';
 
 // Any larger, and the chips would wrap and cover a small phone's map.
 const CHIP_SCALE = 1.15;
+// The width that the four chips need in Bulgarian, at the usual text size.
+const CHIPS_WIDTH = 320;
 
 function Chips() {
   const { t } = useWording();
   const map = useMap();
-  const status = useMapState((state) => state.status);
+  const [status, width] = useMapState((state) => [state.status, state.frame.width]);
   const options = STATUSES.map((value) => ({
     value,
     label: t(`status.${value ?? 'all'}`),
@@ -31,7 +33,9 @@ function Chips() {
         options={options}
         value={status}
         onChoose={map.filter}
-        maxScale={CHIP_SCALE}
+        maxScale={Math.max(1, Math.min(CHIP_SCALE, width / CHIPS_WIDTH))}
+        snug
+        style={styles.chips}
       />
     </View>
   );
@@ -86,6 +90,7 @@ export function MapControls() {
 const styles = StyleSheet.create({
   seeThrough: { pointerEvents: 'box-none' },
   top: { position: 'absolute', left: CHIPS.side, right: CHIPS.side },
+  chips: { columnGap: 4 },
   note: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

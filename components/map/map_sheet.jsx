@@ -10,6 +10,8 @@ import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { AfterPaint } from '../hooks/after_paint';
+import { ExportGpxButton } from '../plans/export_gpx';
+import { PlanList } from '../plans/plan_list';
 import { DrawerHeader } from '../sheets/drawer_header';
 import { MapDrawer } from './map_drawer';
 import { NearList } from './near_list';
@@ -17,20 +19,22 @@ import { PeakSummary } from './peak_summary';
 import { PileList } from './pile_list';
 import { NearPlaceButton } from './place_search';
 
-function headingOf({ selected, pile, origin }, { t, localText, whereabouts }) {
+function headingOf({ selected, pile, origin, planCount }, { t, localText, whereabouts }) {
   if (selected) return { title: localText(selected, 'name'), line: whereabouts(selected) };
   if (pile) return { title: t('map.pile'), line: t('map.pile_line', { count: pile.length }) };
+  if (planCount !== null)
+    return { title: t('plans.title'), line: planCount > 0 && t('plans.count', { count: planCount }) };
   if (origin?.id) return { title: t('map.near_place', { place: localText(origin, 'name') }) };
   return { title: t(origin ? 'map.near_pin' : 'map.near_me'), line: t('map.hold_hint') };
 }
 
-function ListButtons() {
+function ListButtons({ planCount }) {
   const { t } = useWording();
   const map = useMap();
   const isRaised = useMapState(({ stop }) => stop === RAISED);
   return (
     <>
-      <NearPlaceButton onChoose={map.measureFrom} />
+      {planCount > 0 ? <ExportGpxButton /> : <NearPlaceButton onChoose={map.measureFrom} />}
       <IconButton
         testID="sheet-toggle"
         label={t(isRaised ? 'map.show_map' : 'map.show_list')}
@@ -50,17 +54,18 @@ function CloseButton() {
   return <IconButton testID="summary-close" label={t('common.close')} icon={faXmark} onPress={showList} />;
 }
 
-/** The sheet under the map: the list by distance, a pile to choose from, or the selected peak. */
+/** The sheet under the map: the list by distance or the plan, a pile to choose from, or the selected peak. */
 export function MapSheet() {
   const wording = useWording();
   const map = useMap();
   const [selected, pile, origin, stop] = useMapState((state) => [state.selected, state.pile, state.origin, state.stop]);
   const heights = useMapState(({ frame }) => sheetHeights(frame));
+  const planCount = useMapState(({ status, plans }) => (status === 'planned' ? plans.length : null));
   const showsList = !selected && !pile;
   const header = (
     <DrawerHeader
-      {...headingOf({ selected, pile, origin }, wording)}
-      after={showsList ? <ListButtons /> : <CloseButton />}
+      {...headingOf({ selected, pile, origin, planCount }, wording)}
+      after={showsList ? <ListButtons planCount={planCount} /> : <CloseButton />}
       onHeight={(headerHeight) => map.measure({ headerHeight })}
     />
   );
@@ -70,9 +75,7 @@ export function MapSheet() {
       {selected && <PeakSummary key={selected.id} peak={selected} />}
       {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
       <View style={showsList ? styles.list : styles.hidden}>
-        <AfterPaint>
-          <NearList />
-        </AfterPaint>
+        <AfterPaint>{planCount === null ? <NearList /> : <PlanList />}</AfterPaint>
       </View>
     </MapDrawer>
   );

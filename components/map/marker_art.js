@@ -16,6 +16,8 @@ const summit = [
   filled('M0 -11L11 8.5H-11Z', rock, edge(white, 2)),
   filled('M0 -7L3.5 -0.8L1.2 -1.8L0 0L-1.2 -1.8L-3.5 -0.8Z', white),
 ];
+const diamond = filled('M0 -13.5L13.5 0L0 13.5L-13.5 0Z', navy, edge(white, 2));
+const bookmark = filled('M-3 -4.5h6v9.5l-3 -2.5l-3 2.5Z', white);
 const halo = filled(circle(18), amber, { fillOpacity: 0.85, ...edge(navy, 2) });
 
 export const MARKER_ART = {
@@ -29,12 +31,16 @@ export const MARKER_ART = {
   ],
   climbed: tick,
   unclimbed: summit,
+  planned: [diamond, bookmark],
+  numbered: [diamond],
   pin: [
     filled(circle(9), white, { fillOpacity: 0.8, ...edge(darkRed, 3) }),
     filled('M0 -12.5v7M0 12.5v-7M-12.5 0h7M12.5 0h-7', 'none', edge(darkRed, 2.5)),
   ],
   climbed_selected: [halo, ...enlarged(tick, 'scale(1.15)')],
   unclimbed_selected: [halo, ...enlarged(summit, 'translate(0 -1.5) scale(1.1)')],
+  planned_selected: [halo, diamond, bookmark],
+  numbered_selected: [halo, diamond],
   me: [filled(circle(13), BLUE, { fillOpacity: 0.2 }), filled(circle(7), BLUE, edge(white, 2.5))],
 };
 

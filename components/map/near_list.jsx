@@ -10,6 +10,7 @@ import { NoticeCard } from '../cards/notice_card';
 import { PeakRow } from '../cards/peak_row';
 import { SummitApproachCard } from '../cards/summit_approach_card';
 import { useIsPainted } from '../hooks/after_paint';
+import { ExportGpxFoot } from '../plans/export_gpx';
 import { SheetScroll } from '../sheets/sheet';
 import { LocationNotice } from './location_notice';
 import { useHeldStill } from './use_held_still';
@@ -44,11 +45,12 @@ function Approach() {
 export function NearList() {
   const { t } = useWording();
   const map = useMap();
-  const [peaks, status, origin, climbed] = useMapState((state) => [
+  const [peaks, status, origin, climbed, plans] = useMapState((state) => [
     state.peaks,
     state.status,
     state.origin,
     state.climbed,
+    state.plans,
   ]);
   const [fix, touchHandlers] = useHeldStill(useMapState((state) => state.fix));
   const from = origin ?? fix;
@@ -81,9 +83,11 @@ export function NearList() {
           peak={peak}
           climbed={climbed.has(peak.id)}
           origin={from}
+          note={plans.some(({ id }) => id === peak.id) && t('plans.planned')}
           onChoose={map.select}
         />
       ))}
+      {peaks.length > 0 && <ExportGpxFoot count={peaks.length} />}
     </SheetScroll>
   );
 }

@@ -12,6 +12,7 @@ import { AppText } from '../controls/app_text';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { LogButton } from '../controls/log_button';
+import { PlanBar } from '../plans/plan_bar';
 import { SheetScroll } from '../sheets/sheet';
 import { WhileInView } from './while_in_view';
 
@@ -48,6 +49,7 @@ export function PeakSummary({ peak }) {
         {isClimbed && <ClimbedMark />}
         <Distance peak={peak} />
       </View>
+      <PlanBar peak={peak} />
       <ButtonRow>
         <LogButton peakId={peak.id} />
         <Button

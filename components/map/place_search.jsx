@@ -8,11 +8,11 @@ import { closeOverlays, openSheet } from '../../state/overlays';
 import { useWording } from '../../state/use_wording';
 import { EmptyCard } from '../cards/empty_card';
 import { AppText } from '../controls/app_text';
-import { Icon } from '../controls/icon';
 import { SearchBox } from '../controls/search_box';
 import { Tappable } from '../controls/tappable';
 import { Sheet } from '../sheets/sheet';
 import { colours, GUTTER } from '../theme';
+import { HeaderButton } from './header_button';
 
 /** The nearest peak tells apart two villages of one name. */
 function PlaceRow({ place, onChoose }) {
@@ -69,18 +69,10 @@ function PlaceSearch({ onChoose }) {
 export function NearPlaceButton({ onChoose }) {
   const { t } = useWording();
   const open = () => openSheet('content', { Content: PlaceSearch, onChoose });
-  return (
-    <Tappable testID="near-place" aria-label={t('map.find_place')} onPress={open} style={styles.button}>
-      <Icon shape={faMagnifyingGlass} size={20} colour="navy" />
-      <AppText kind="tinyStrong" colour="navy" maxScale={1.15}>
-        {t('map.find_place')}
-      </AppText>
-    </Tappable>
-  );
+  return <HeaderButton testID="near-place" icon={faMagnifyingGlass} label={t('map.find_place')} onPress={open} />;
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: 4 },
   search: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 10 },
   list: { paddingHorizontal: GUTTER },
   row: { paddingVertical: 7, borderTopWidth: 1, borderColor: colours.rule },

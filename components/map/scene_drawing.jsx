@@ -9,6 +9,7 @@ import { NAME_SIZE, NAME_STYLES, svgPaint } from './scene_styles.js';
 
 // A line stops short of the markers at its ends, as over Google's map it would cross them.
 const LINE_INSET = { from: 13, to: 23 };
+const NUMBER_BOX = 18;
 
 function pathBetween(from, to) {
   const length = Math.hypot(to.x - from.x, to.y - from.y);
@@ -53,12 +54,40 @@ export function Names({ scene, camera, size }) {
     .map((props) => <Name key={props.name.id} {...props} />);
 }
 
+/** The numbers on a day's markers. One that lies under another marker is left out. */
+export function Numbers({ scene, camera, size }) {
+  const spots = scene.markers.map((marker) => ({ ...marker, ...screenPoint(marker, camera, size) }));
+  const isCovered = ({ x, y }, index) =>
+    spots.slice(index + 1).some((top) => Math.hypot(top.x - x, top.y - y) < NUMBER_BOX);
+  return spots
+    .filter((spot, index) => spot.number && !isCovered(spot, index))
+    .map(({ id, number, x, y }) => (
+      <Text
+        key={id}
+        testID={`number-${id}`}
+        allowFontScaling={false}
+        style={[styles.number, { left: x - NUMBER_BOX / 2, top: y - NUMBER_BOX / 2 }]}
+      >
+        {number}
+      </Text>
+    ));
+}
+
 const styles = StyleSheet.create({
   name: {
     position: 'absolute',
     fontSize: NAME_SIZE,
     lineHeight: LINE_HEIGHT,
     ...NAME_HALO,
+  },
+  number: {
+    position: 'absolute',
+    width: NUMBER_BOX,
+    lineHeight: NUMBER_BOX,
+    textAlign: 'center',
+    fontFamily: fonts.bold,
+    fontSize: 13,
+    color: colours.white,
   },
   dot: {
     position: 'absolute',

@@ -15,6 +15,7 @@ export const NAME_STYLES = {
 /** `dashes` is an SVG dash array. Round dots, far apart, are a sign that no map uses for a path. */
 export const STROKES = {
   beeline: { colour: colours.navy, width: 3.5, dashes: '0.1 7' },
+  leg: { colour: colours.teal, width: 4.5, dashes: '0.1 8' },
   ring: { colour: colours.navy, width: 1, opacity: 0.4 },
   sea: { fill: colours.sea },
   lake: { fill: colours.river },

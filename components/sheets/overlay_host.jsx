@@ -1,5 +1,6 @@
 import { closeOverlays, useOverlays } from '../../state/overlays';
 import { CrashGuard } from '../crash_guard';
+import { LogOutingSheet } from '../plans/log_outing_sheet';
 import { Underlay } from './underlay';
 import { ClimbSheet } from './climb_sheet';
 import { DeleteAccountDialog } from './delete_account_dialog';
@@ -13,6 +14,7 @@ const Given = ({ Content, ...props }) => <Content {...props} />;
 const KINDS = {
   content: Given,
   climb: ClimbSheet,
+  outing: LogOutingSheet,
   unlock: UnlockSheet,
   options: OptionsSheet,
   confirm: ConfirmDialog,

@@ -10,9 +10,13 @@ export const MARKER_RADII = {
   me_around: 29,
   climbed: 12,
   unclimbed: 12,
+  planned: 15,
+  numbered: 15,
   pin: 14,
   climbed_selected: 20,
   unclimbed_selected: 20,
+  planned_selected: 20,
+  numbered_selected: 20,
   me: 13,
 };
 const STACKING = Object.keys(MARKER_RADII);
@@ -27,10 +31,12 @@ export const MOST_MARKERS = PEAKS.length + MOST_STARTS + 2;
 
 const positionOf = ({ lat, lon }) => ({ lat, lon });
 
-function describe(peak, status, { t, localText, fullName, metres }) {
+function describe(peak, { isClimbed, isPlanned, number }, { t, localText, fullName, metres }) {
   const name = localText(peak, 'name');
+  const status = t(isClimbed ? 'peak.climbed' : 'peak.unclimbed');
+  const plan = number ? t('plans.numbered', { number }) : t('plans.planned');
   return {
-    label: `${fullName(peak)}, ${metres(peak.elevation_m)}, ${t(`peak.${status}`)}`,
+    label: [fullName(peak), metres(peak.elevation_m), status, ...(isPlanned ? [plan] : [])].join(', '),
     text: hasNamesake(peak) ? `${name}\n(${localText(peak, 'mountain')})` : name,
   };
 }
@@ -38,13 +44,24 @@ function describe(peak, status, { t, localText, fullName, metres }) {
 // A scene is made for every rest of the map, and translating would be a third of the work.
 const descriptions = {};
 
-function peakMarker(peak, { climbed, highlighted }, wording) {
-  const status = climbed.has(peak.id) ? 'climbed' : 'unclimbed';
+/** A climbed peak keeps its tick, except where the plan is what is shown. */
+function artOf({ isClimbed, isPlanned, number }, showsPlan) {
+  if (isPlanned && (showsPlan || !isClimbed)) return number ? 'numbered' : 'planned';
+  return isClimbed ? 'climbed' : 'unclimbed';
+}
+
+function peakMarker(peak, { climbed, highlighted, stops, showsPlan }, wording) {
+  const stop = stops.find((each) => each.peak === peak);
+  const number = showsPlan ? stop?.number : undefined;
+  const standing = { isClimbed: climbed.has(peak.id), isPlanned: Boolean(stop), number };
+  const art = artOf(standing, showsPlan);
+  const key = `${wording.language} ${peak.id} ${Object.values(standing)}`;
   return {
     id: peak.id,
     ...positionOf(peak),
-    ...(descriptions[`${wording.language} ${peak.id} ${status}`] ??= describe(peak, status, wording)),
-    art: peak === highlighted ? `${status}_selected` : status,
+    ...(descriptions[key] ??= describe(peak, standing, wording)),
+    art: peak === highlighted ? `${art}_selected` : art,
+    number,
     kind: 'peak',
     peakIds: [peak.id],
   };
@@ -80,10 +97,12 @@ function hikerMarker(fix, { peaks, camera }, { t }) {
 
 /**
  * Markers are `{ id, lat, lon, art, kind, label }`, the more important first. `label` is for screen readers, `text`
- * is the name written beside one, and `peakIds` are what a tap on it means.
+ * is the name written beside one, `number` is written on it, and `peakIds` are what a tap on it means. The highlighted
+ * peak stays when it has just left the chip's `peaks`.
  */
 export function markersOf(subject, wording) {
-  const { peaks, fix, pin } = subject;
+  const { highlighted, fix, pin } = subject;
+  const peaks = [...new Set(subject.peaks.concat(highlighted ?? []))];
   return [
     ...(pin ? [pinMarker(pin, wording)] : []),
     ...peaks.map((peak) => peakMarker(peak, subject, wording)),

@@ -1,3 +1,4 @@
+import { outingsOf, stopsOf } from '../plans.js';
 import { project, screenPoint, unproject } from './camera.js';
 import { peakWithinWalk } from './framing.js';
 import { placeLabels } from './labels.js';
@@ -75,25 +76,33 @@ function candidates({ camera, withGeography }, { markers, rings, foremost }, wor
   return all.sort((a, b) => rank(b) - rank(a));
 }
 
+const lineBetween = (from, to, style) => ({
+  id: `${from.id}-${to.id}`,
+  style,
+  from: { lat: from.lat, lon: from.lon },
+  to: { lat: to.lat, lon: to.lon },
+});
+
 /**
  * Everything that is drawn over the ground, as plain data that any renderer can draw: `markers` (lowest first),
  * `names` and `rings` for this `zoom`, and `lines`, each `{ id, style, from, to }`.
  *
- * `subject` is `{ camera, size, covered, peaks, climbed, highlighted, fix, pin, withGeography }`. Names keep out of
- * the `covered` boxes. Google's map names its own towns, so it goes without geography.
+ * `subject` is `{ camera, size, covered, peaks, climbed, plans, showsPlan, highlighted, fix, pin, withGeography }`.
+ * Names keep out of the `covered` boxes. Google's map names its own towns, so it goes without geography. Where the
+ * scene `showsPlan`, each day's peaks are numbered and joined.
  */
 export function sceneOf(subject, wording) {
-  const { camera, size, covered, peaks, highlighted, fix } = subject;
-  const markers = markersOf(subject, wording);
+  const { camera, size, covered, peaks, highlighted, fix, plans = [], showsPlan } = subject;
+  const stops = outingsOf(plans).flatMap(stopsOf);
+  const markers = markersOf({ ...subject, stops }, wording);
   const walkedOn = peakWithinWalk(fix);
   const foremost = highlighted ?? peaks.find((peak) => peak === walkedOn);
   const rings = foremost ? ringsRound(foremost, camera.zoom) : [];
-  const lines = (highlighted ? startPlacesOf(highlighted) : []).map(({ id, lat, lon }) => ({
-    id: `${id}-${highlighted.id}`,
-    style: 'beeline',
-    from: { lat, lon },
-    to: { lat: highlighted.lat, lon: highlighted.lon },
-  }));
+  const legs = showsPlan ? stops.filter(({ previous }) => previous) : [];
+  const lines = [
+    ...legs.map(({ previous, peak }) => lineBetween(previous, peak, 'leg')),
+    ...(highlighted ? startPlacesOf(highlighted) : []).map((start) => lineBetween(start, highlighted, 'beeline')),
+  ];
   const lineEnds = lines.flatMap((line) => boxesNearEnd(line, camera, size));
   const names = placeLabels(candidates(subject, { markers, rings, foremost }, wording), camera, size, [
     ...covered,

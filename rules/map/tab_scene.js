@@ -10,6 +10,8 @@ export function sceneInputs({ camera, peaks, climbed, selected, origin, fix, ren
     camera,
     peaks,
     climbed,
+    plans: state.plans,
+    showsPlan: state.status === 'planned',
     fix,
     renderer,
     highlighted: selected ?? (originIsShown ? origin : null),

@@ -9,7 +9,7 @@ import { SearchList } from '../../components/layout/search_list';
 import { LocationNotice } from '../../components/map/location_notice';
 import { PEAKS, RANGES } from '../../rules/catalogue.js';
 import { listPeaks, whatIsFinished } from '../../rules/peak_filters.js';
-import { useClimbed } from '../../state/diary_hooks';
+import { useClimbed, useDiary } from '../../state/diary_hooks';
 import { changeFilters, showOnly, useFilters } from '../../state/peak_filters';
 import { usePosition, usePositionWatch } from '../../state/position_hooks';
 import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
@@ -20,9 +20,13 @@ const setQuery = (query) => changeFilters({ query });
 function NothingListed({ filters }) {
   const { t, localText } = useWording();
   const finished = whatIsFinished(filters, useClimbed());
+  const hasNoPlans = useDiary(({ plans }) => filters.status === 'planned' && plans.length === 0);
   if (!finished) {
     return (
-      <EmptyCard text={t('peaks.no_match')} action={{ label: t('peaks.show_all'), onPress: () => showOnly({}) }} />
+      <EmptyCard
+        text={t(hasNoPlans ? 'plans.empty' : 'peaks.no_match')}
+        action={{ label: t('peaks.show_all'), onPress: () => showOnly({}) }}
+      />
     );
   }
   const range = RANGES.find(({ id }) => id === filters.range);
@@ -57,10 +61,11 @@ export function PeaksList() {
   const { distanceAndPoint, language } = useWording();
   const filters = useFilters();
   const climbed = useClimbed();
+  const plans = useDiary((diary) => (filters.status === 'planned' ? diary.plans : null));
   const byDistance = filters.sort === 'distance';
   const position = usePosition(({ fix }) => (byDistance ? fix : null));
   usePositionWatch(byDistance);
-  const peaks = listPeaks(filters, { climbed, language, position });
+  const peaks = listPeaks(filters, { climbed, plans, language, position });
 
   const renderPeak = ({ item }) => (
     <PeakCard

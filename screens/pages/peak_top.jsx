@@ -4,6 +4,7 @@ import { ClimbedMark } from '../../components/cards/climbed_mark';
 import { AppText } from '../../components/controls/app_text';
 import { LogButton } from '../../components/controls/log_button';
 import { SmallMap } from '../../components/map/small_map';
+import { PlanBar } from '../../components/plans/plan_bar';
 import { PEAKS } from '../../rules/catalogue.js';
 import { useClimbed } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
@@ -21,6 +22,7 @@ export function PeakTop({ peak, onOpenMap }) {
       </View>
       <LogButton peakId={peak.id} />
       <AccessCaution testID="access-caution" peak={peak} />
+      <PlanBar peak={peak} />
     </>
   );
 }

@@ -10,7 +10,7 @@ const SETTLEMENTS = ['village', 'town'];
 const lines = (parts) => parts.filter(Boolean).join('\n');
 
 /** With a point in either language, as that is what maps apps read. */
-const coordinates = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+const coordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 /** What a start's position really is, as the key of its texts. */
 function positionKind({ place, place_is_on_the_way }) {

@@ -12,7 +12,7 @@ const flatten = (tree, path = []) =>
     : Object.entries(tree).flatMap(([key, branch]) => flatten(branch, [...path, key]));
 
 const PLACEHOLDER = /%\{\w+\}/g;
-const OWN_NAMES = /OpenStreetMap|ODbL|GeoNames|CC BY|Natural Earth|Font Awesome Free|Sofia Sans|OFL|Google/g;
+const OWN_NAMES = /OpenStreetMap|ODbL|GeoNames|CC BY|Natural Earth|Font Awesome Free|Sofia Sans|GPX|OFL|Google/g;
 
 test('both languages have the same keys, with the same placeholders', () => {
   const shape = (locale) => flatten(locale).map(([key, text]) => [key, text.match(PLACEHOLDER)?.sort()]);

@@ -68,15 +68,15 @@ test('a sent day gives heights, coordinates, straight-line distances, starts and
     'Plan for Saturday, 18 July 2026',
     '',
     '1. Ruy, 1706 m',
-    'Summit: 42.8629, 22.5757',
-    'Start: Zabel (village centre) – 42.8321, 22.5848',
-    'Start: Lomnitsa (village centre) – 42.8703, 22.6319',
+    'Summit: 42.86290, 22.57570',
+    'Start: Zabel (village centre) – 42.83210, 22.58480',
+    'Start: Lomnitsa (village centre) – 42.87030, 22.63190',
     `CAUTION. ${ruy.access_en}`,
     '',
     '2. Golesh (Greben), 1157 m',
-    'Summit: 42.8787, 22.6957',
+    'Summit: 42.87871, 22.69567',
     `${referenceKm(ruy, golesh).toFixed(1)} km in a straight line from Ruy`,
-    'No known start. Nearest village: Vrabcha (its centre; there may be no path) – 42.8674, 22.7074',
+    'No known start. Nearest village: Vrabcha (its centre; there may be no path) – 42.86740, 22.70740',
     `CAUTION. ${golesh.access_en}`,
   ]);
 });
@@ -84,9 +84,9 @@ test('a sent day gives heights, coordinates, straight-line distances, starts and
 test('a start says what its position is, and one with none is given none', () => {
   const startLine = (id) => /^Start.*/m.exec(outingText(outing(id), en))[0];
   assert.equal(startLine('dupevitsa'), 'Start: Bonsovi Polyani, above Gorna Banya (position unknown)');
-  assert.match(startLine('botev'), /only the centre of Kalofer, on the way\) – 42\.6130, 24\.9675$/);
+  assert.match(startLine('botev'), /only the centre of Kalofer, on the way\) – 42\.61300, 24\.96750$/);
   assert.match(startLine('vetrushka'), /railway station\) \(the position is the centre of Pernik\)/);
-  assert.equal(startLine('musala'), 'Start: Yastrebets (lift from Borovets) – 42.2269, 23.5808');
+  assert.equal(startLine('musala'), 'Start: Yastrebets (lift from Borovets) – 42.22690, 23.58080');
   const names = (id) => gpxOf([findPeak(id)]).waypoints.map(({ name }) => name);
   assert.deepEqual(names('dupevitsa'), ['Dupevitsa (Lyulin)']);
   assert.deepEqual(names('golesh'), ['Golesh (Greben)']);

@@ -96,7 +96,7 @@ test('Fit fits what the chips show, and the country when they show nothing', () 
   tab.map.filter('climbed');
   tab.map.fit();
   assert.ok(tab.state().camera.zoom > 10);
-  tab.map.setClimbed(new Set());
+  tab.map.setDiary({ climbed: new Set(), plans: [] });
   tab.map.fit();
   assert.ok(isSameView(tab.state().camera, headlessMap().state().camera));
 });

@@ -13,6 +13,7 @@ export function headlessMap({
   height = 744,
   language = 'en',
   climbed = [],
+  plans = [],
   answer = 'granted',
   settings = {},
 } = {}) {
@@ -36,6 +37,7 @@ export function headlessMap({
   const map = createMapStore({
     frame: { width, height, statusBar: 0, chipsHeight: 44, headerHeight: 64 },
     climbed: new Set(climbed),
+    plans,
     position,
     settings: { read: () => settings, change: (name, value) => (settings[name] = JSON.parse(JSON.stringify(value))) },
     hasGoogle: false,

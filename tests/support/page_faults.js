@@ -2,7 +2,7 @@
 import axe from 'axe-core';
 
 const OWN_NAMES =
-  /English|OpenStreetMap|ODbL|GeoNames|CC BY|Natural Earth|Font Awesome Free|Sofia Sans|OFL|\S+@example\.com|[a-z0-9.-]+\.(?:bg|com|org|net|eu|info|im)\b/g;
+  /English|OpenStreetMap|ODbL|GeoNames|CC BY|Natural Earth|Font Awesome Free|Sofia Sans|GPX|OFL|\S+@example\.com|[a-z0-9.-]+\.(?:bg|com|org|net|eu|info|im)\b/g;
 
 const wordsOn = (page) =>
   page.evaluate(() =>

@@ -19,6 +19,16 @@
   pointer-events: none;
 }
 
+.map-marker span {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  font: 13px var(--bold);
+  color: white;
+  pointer-events: none;
+}
+
 .map-label,
 .map-label span {
   position: absolute;

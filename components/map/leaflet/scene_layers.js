@@ -39,8 +39,9 @@ function markerLayers(map, onPress) {
     update: (layer, marker) => layer.getLatLng().equals(toLatLng(marker)) || layer.setLatLng(toLatLng(marker)),
     build(marker) {
       const [size, isPeak] = [2 * MARKER_RADII[marker.art], marker.kind === 'peak'];
+      const html = markerSvg(marker.art) + (marker.number ? `<span>${marker.number}</span>` : '');
       const layer = L.marker(toLatLng(marker), {
-        icon: L.divIcon({ html: markerSvg(marker.art), className: 'map-marker', iconSize: [size, size] }),
+        icon: L.divIcon({ html, className: 'map-marker', iconSize: [size, size] }),
         interactive: isPeak,
         keyboard: isPeak,
         bubblingMouseEvents: true,
