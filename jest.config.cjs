@@ -1,6 +1,5 @@
 const NEEDS_BABEL = [
   '(@?react-native|@?expo|@react-navigation|standard-navigation)',
-  '@gorhom',
   'p-limit',
   'yocto-queue',
   'geodesy',
@@ -25,7 +24,6 @@ module.exports = {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       // Node's sockets stand in for the phone's, so that the app talks to the real server.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     },

@@ -1,5 +1,6 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mountainOf, restrictionOf } from '../../rules/catalogue.js';
 import { useWording } from '../../state/use_wording';
@@ -26,7 +27,7 @@ function RestrictionMark({ restriction }) {
 }
 
 /** A peak in a sheet's list. With an `origin` it also tells how far the peak is, and which way. */
-export function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
+export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
   const { localText, metres, distanceAndPoint, language } = useWording();
   const facts = [mountainOf(peak, language), metres(peak.elevation_m), note].filter(Boolean).join(' · ');
   const way = origin && distanceAndPoint(origin, peak);
@@ -61,7 +62,7 @@ export function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -16,7 +16,8 @@ export function LocationNotice() {
   const ask = (label) => ({ label: t(label), onPress: position.ask, testID: 'location-ask' });
   const settings = (open) =>
     locationSettings && { label: t('location.settings'), onPress: locationSettings[open], testID: 'location-settings' };
-  const oldFix = fix && t('location.old_fix', { time: moment(fix.at, today) });
+  const oldFixAt = usePosition((state) => state.status !== 'live' && state.latestFix?.at);
+  const oldFix = oldFixAt ? t('location.old_fix', { time: moment(oldFixAt, today) }) : null;
 
   const notices = {
     not_asked: () => ({ action: ask('location.allow') }),

@@ -1,20 +1,11 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { DRAWER_MOTION, drawerPaper } from '../sheets/drawer_header';
+import { DRAWER_MOTION, drawerPaper, THROW_S, verticalDrag } from '../sheets/drawer_header';
 
-// A flick counts for as far as it would carry the sheet in this time.
-const THROW_S = 0.2;
-const TAP_SLIP = [-6, 6];
-// The React Compiler would take the call of a capitalised name for a component.
-const panGesture = Gesture.Pan;
-
-/**
- * A sheet that stands at `heights[stop]`, and is dragged between those heights by its `header`. The modal sheets'
- * library keeps a stop of its own, and loses it for good when a browser hides the tab.
- */
+/** A sheet that stands at `heights[stop]`, and is dragged between those heights by its `header`. */
 export function MapDrawer({ heights, stop, onStop, header, children }) {
   const target = heights[stop];
   const height = useSharedValue(target);
@@ -22,9 +13,8 @@ export function MapDrawer({ heights, stop, onStop, header, children }) {
   const size = useAnimatedStyle(() => ({ height: height.get() }));
   useEffect(() => height.set(withTiming(target, DRAWER_MOTION)), [height, target]);
 
-  const drag = panGesture()
+  const drag = verticalDrag()
     .withTestId('map-drawer')
-    .activeOffsetY(TAP_SLIP)
     .onStart(() => {
       'worklet';
       heightWhenGrabbed.set(height.get());

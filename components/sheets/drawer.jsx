@@ -1,40 +1,47 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, useContext } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DRAWER_MOTION, DrawerHeader, drawerPaper } from './drawer_header';
-import { MENDED_DRAGGING } from './mended_dragging';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MOVES_WHOLE } from '../theme';
+import { DRAWER_MOTION, drawerPaper, THROW_S, verticalDrag } from './drawer_header';
 
-// The library takes a component, not an element, for the part that drags; the context gives it the current header.
-const HeaderContext = createContext(null);
+const RISE = 240;
+const PULL_TO_CLOSE = 160;
 
-const Handle = () => useContext(HeaderContext);
+/** The white sheet that slides up. It is dragged away by its `header`, which leaves the content free to scroll. */
+export function Drawer({ header, tall, onClose, onLayout, style, children }) {
+  const drop = useSharedValue(RISE);
+  const place = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  useEffect(() => drop.set(withTiming(0, DRAWER_MOTION)), [drop]);
 
-const Paper = ({ style }) => <View style={[style, styles.paper]} />;
+  const drag = verticalDrag()
+    .withTestId('sheet-drawer')
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      drop.set(Math.max(0, translationY));
+    })
+    .onEnd(({ velocityY }, wasLetGo) => {
+      'worklet';
+      if (wasLetGo && drop.get() + velocityY * THROW_S > PULL_TO_CLOSE) scheduleOnRN(onClose);
+      drop.set(withTiming(0, DRAWER_MOTION));
+    });
 
-/** The white sheet that slides up. It is dragged by its header, which leaves the content free to scroll. */
-export function Drawer({ title, after, onHeaderHeight, ...rest }) {
-  const header = <DrawerHeader title={title} after={after} onHeight={onHeaderHeight} />;
+  const height = tall ? styles.tall : styles.fitted;
   return (
-    <HeaderContext value={header}>
-      <BottomSheet
-        // The library's own role and label would hide the content from screen readers, behind an English name.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        // Leaves the clipping to the parent, which must use CLIP: the library's own kind lets a browser scroll it.
-        detached
-        animationConfigs={DRAWER_MOTION}
-        backgroundComponent={Paper}
-        handleComponent={Handle}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        {...MENDED_DRAGGING}
-        {...rest}
-      />
-    </HeaderContext>
+    <GestureHandlerRootView testID="sheet-body" onLayout={onLayout} style={height}>
+      <Animated.View style={[styles.paper, height, style, place]}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>{header}</View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { ...drawerPaper, pointerEvents: 'none' },
+  paper: { ...drawerPaper, ...MOVES_WHOLE },
+  tall: { flex: 1 },
+  fitted: { flexShrink: 1 },
 });

@@ -1,8 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { AppText } from '../controls/app_text';
 import { colours, GUTTER, PINNED_SCALE, surfaces, TOUCH } from '../theme';
 
-export const DRAWER_MOTION = { duration: 220 };
+export const DRAWER_MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+/** A flick counts for as far as it would carry the sheet in this time. */
+export const THROW_S = 0.2;
+
+const TAP_SLIP = [-6, 6];
+
+export const verticalDrag = () => Gesture.Pan().activeOffsetY(TAP_SLIP);
 
 export const drawerPaper = {
   ...surfaces.floating,
@@ -14,7 +23,10 @@ export const drawerPaper = {
 /** The part of a sheet that is dragged: its grip, its title with a `line` under it, and the buttons `after` them. */
 export function DrawerHeader({ title, line, after, onHeight }) {
   return (
-    <View style={styles.handle} onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}>
+    <View
+      style={styles.handle}
+      onLayout={onHeight && (({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height))}
+    >
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>

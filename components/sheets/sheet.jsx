@@ -1,17 +1,16 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { FollowingScroll } from '../controls/kept_in_view';
 import { CLIP, GUTTER, TOUCH } from '../theme';
 import { Drawer } from './drawer';
+import { DrawerHeader } from './drawer_header';
 import { Layer } from './layer';
 import { ToastSlot } from './toast';
 
-const WHOLE_BOX = ['100%'];
 const TOP_GAP = 8;
 /** As on a small phone with the keyboard up. */
 const CRAMPED_HEIGHT = 460;
@@ -27,16 +26,14 @@ export function Sheet({ title, tall, onClose, onBack = onClose, children }) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - insets.top - TOP_GAP);
-  const [headerHeight, setHeaderHeight] = useState(60);
-  const [contentHeight, setContentHeight] = useState(Infinity);
+  const [sheetHeight, setSheetHeight] = useState(Infinity);
   const [footerHeight, setFooterHeight] = useState(0);
   const [toastHeight, setToastHeight] = useState(0);
-  const height = room - headerHeight;
-  const sheetHeight = Math.min(room, headerHeight + contentHeight);
   const paddingBottom = room < CRAMPED_HEIGHT ? 8 : insets.bottom + 12;
   // A toast goes above the sheet if it fits there, and otherwise just over the buttons: never on the title.
   const toastPlace =
     room - sheetHeight >= Math.max(toastHeight, TOUCH) ? { top: 0 } : { bottom: paddingBottom + footerHeight };
+  const closeButton = <IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onBack} />;
 
   return (
     <Layer label={title} onClose={onClose} onBack={onBack}>
@@ -45,26 +42,15 @@ export function Sheet({ title, tall, onClose, onBack = onClose, children }) {
         style={[styles.room, { marginTop: insets.top + TOP_GAP }]}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        {/* The library ignores a new height that comes mid-animation, as the keyboard's can. So we size its box instead. */}
-        <GestureHandlerRootView style={{ height: sheetHeight }}>
-          <Drawer
-            snapPoints={WHOLE_BOX}
-            enableDynamicSizing={false}
-            title={title}
-            after={<IconButton testID="sheet-close" label={t('common.close')} icon={faXmark} onPress={onBack} />}
-            onHeaderHeight={setHeaderHeight}
-            enablePanDownToClose
-            onClose={onClose}
-          >
-            <View
-              testID="sheet-body"
-              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-              style={[styles.body, tall ? { height } : { maxHeight: height }, { paddingBottom }]}
-            >
-              <FooterContext value={setFooterHeight}>{children}</FooterContext>
-            </View>
-          </Drawer>
-        </GestureHandlerRootView>
+        <Drawer
+          header={<DrawerHeader title={title} after={closeButton} />}
+          tall={tall}
+          onClose={() => onClose()}
+          onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+          style={{ paddingBottom }}
+        >
+          <FooterContext value={setFooterHeight}>{children}</FooterContext>
+        </Drawer>
         <ToastSlot style={toastPlace} onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)} />
       </View>
     </Layer>
@@ -103,7 +89,6 @@ export function SheetFooter({ children }) {
 const styles = StyleSheet.create({
   // A plain view, because on Android the gesture root ignores pointerEvents and would take the scrim's taps.
   room: { flex: 1, justifyContent: 'flex-end', overflow: CLIP, pointerEvents: 'box-none' },
-  body: { position: 'absolute', top: 0, left: 0, right: 0 },
   scroll: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: 2 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 },

@@ -62,9 +62,8 @@ export function createPosition({ locator, clock, permission }) {
       // A phone may open a watch with a position that it cached long ago.
       if (clock.now() - fix.at > FRESH_MS) return onOldFix(fix);
       timeOutAfter(FRESH_MS);
-      const { status, fix: shown } = store.getState();
-      const isSame =
-        status === 'live' && distanceKm(shown, fix) < STEP_KM && isApproximate(shown) === isApproximate(fix);
+      const { fix: shown } = store.getState();
+      const isSame = shown && distanceKm(shown, fix) < STEP_KM && isApproximate(shown) === isApproximate(fix);
       store.setState({ status: 'live', fix: isSame ? shown : fix, latestFix: fix });
     });
 
