@@ -33,7 +33,7 @@ export function createAccount({ storage, vault, api, clock, logFault = console.e
   function createSession({ userId, email }, token) {
     const disk = diskOf(userId);
     const replica = createReplica({ disk, serverClock });
-    const diary = createDiary({ disk, serverClock, now: clock.now, onChange: () => session.sync.run() });
+    const diary = createDiary({ disk, serverClock, now: clock.now, onChange: () => session.sync.runSoon() });
     const session = { userId, email, token, diary, replica, api: api.withToken(token), deleteInFlight: false };
     session.sync = createSync({
       ...session,

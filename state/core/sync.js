@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { KINDS } from '../../rules/records/kinds.js';
 import { createTransfers } from './transfers.js';
 
+const AFTER_CHANGE_MS = 150;
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 5 * 60 * 1000;
 
@@ -20,6 +21,7 @@ export function createSync({ api, diary, replica, clock, serverClock, onAuthoriz
   let stopped = false;
   let failedRuns = 0;
   let cancelRetry = () => {};
+  let cancelSoon = () => {};
 
   /** Once stopped, no call starts, and no reply that comes late reaches the disk. */
   const untilStopped = (calls) => {
@@ -61,6 +63,7 @@ export function createSync({ api, diary, replica, clock, serverClock, onAuthoriz
 
   async function runOnce() {
     cancelRetry();
+    cancelSoon();
     try {
       await exchange();
       failedRuns = 0;
@@ -90,10 +93,17 @@ export function createSync({ api, diary, replica, clock, serverClock, onAuthoriz
     return (running ??= runUntilQuiet());
   }
 
+  /** After a change on this phone. The screen answers first, and quick changes share one run. */
+  function runSoon() {
+    cancelSoon();
+    if (!stopped) cancelSoon = clock.after(AFTER_CHANGE_MS, run);
+  }
+
   function stop() {
     stopped = true;
     cancelRetry();
+    cancelSoon();
   }
 
-  return { store, run, stop };
+  return { store, run, runSoon, stop };
 }

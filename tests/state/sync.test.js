@@ -243,6 +243,7 @@ test('one climb goes by the spec’s own route, and a save starts the sync by it
     a.intercept = (request, send) => send().finally(() => isClimbUpload(request) && resolve(request));
   });
   await a.session().diary.addClimbs([{ id, peak_id: 'ruy', climbed_on: '2026-07-01', notes: '' }]);
+  a.clock.pass(1000);
   const { method, url } = await upload;
   assert.deepEqual([method, url], ['put', `/climbs/${id}`]);
   await a.sync();

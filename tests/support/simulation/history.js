@@ -70,6 +70,9 @@ export async function playHistory({ skews, steps }) {
       : phone.signIn;
     Promise.resolve(act()).catch(ledger.noteFault);
     await settle();
+    // Mostly, the sync that follows a change has begun before the network moves.
+    if (number % 4 > 0) pass(200);
+    await settle();
     for (const [choice, fate] of fates) {
       network.move(choice, fate);
       await settle();
