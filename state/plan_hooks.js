@@ -24,7 +24,12 @@ export function useGrantPlan() {
   return async ({ plan, day = '' }) => {
     const peak = findPeak(plan);
     const wantedDay = isDay(day) && day >= localDay(Date.now()) ? day : undefined;
-    const isStored = peak && (await changePlans((diary) => diary.planPeaks([peak.id], wantedDay)));
+    if (!peak) return;
+    const { session } = account.store.getState();
+    // The account may hold an old plan of this peak, whose day would otherwise be merged into the new one.
+    await session.sync.run();
+    if (account.store.getState().session !== session) return;
+    const isStored = await changePlans((diary) => diary.planPeaks([peak.id], wantedDay));
     if (isStored) showToast(t('plans.added', { peak: fullName(peak) }));
   };
 }

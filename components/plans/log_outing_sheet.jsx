@@ -10,11 +10,11 @@ import { useWording } from '../../state/use_wording';
 import { TickBox } from '../add_many/tick_box';
 import { AppText } from '../controls/app_text';
 import { Button } from '../controls/button';
-import { DayPicker } from '../controls/day_picker';
-import { Field, Problem } from '../controls/field';
+import { Problem } from '../controls/field';
 import { Tappable } from '../controls/tappable';
 import { Sheet, SheetFields, SheetFooter } from '../sheets/sheet';
 import { colours, PINNED_SCALE } from '../theme';
+import { DayField } from './day_field';
 
 function PeakTick({ peak, isTicked, onToggle }) {
   const { fullName } = useWording();
@@ -71,15 +71,7 @@ export function LogOutingSheet({ day }) {
         <AppText kind="small" colour="muted">
           {t('plans.untick')}
         </AppText>
-        <Field label={t('climb.date')} problem={problem && t(`problems.${problem}`)}>
-          <DayPicker
-            testID="outing-date"
-            label={t('climb.date')}
-            value={on}
-            invalid={Boolean(problem)}
-            onChange={setOn}
-          />
-        </Field>
+        <DayField testID="outing-date" value={on} onChange={setOn} problem={problem && t(`problems.${problem}`)} />
       </SheetFields>
       <SheetFooter>
         {status === 'failed' && <Problem maxScale={PINNED_SCALE}>{t('plans.log_failed')}</Problem>}

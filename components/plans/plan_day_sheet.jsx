@@ -8,9 +8,8 @@ import { useWording } from '../../state/use_wording';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { ChipChoice } from '../controls/chip';
-import { DayPicker } from '../controls/day_picker';
-import { Field } from '../controls/field';
 import { Sheet, SheetFields, SheetFooter } from '../sheets/sheet';
+import { DayField } from './day_field';
 
 /** Today or any later day for a plan, or null for none. */
 export function PlanDaySheet({ day, onChoose }) {
@@ -33,15 +32,7 @@ export function PlanDaySheet({ day, onChoose }) {
   return (
     <Sheet title={t('plans.which_day')} onClose={closeOverlays}>
       <SheetFields>
-        <Field label={t('climb.date')} problem={problem}>
-          <DayPicker
-            testID="plan-date"
-            label={t('climb.date')}
-            value={value}
-            invalid={Boolean(problem)}
-            onChange={setValue}
-          />
-        </Field>
+        <DayField testID="plan-date" value={value} onChange={setValue} problem={problem} />
         <ChipChoice label={t('plans.weekend')} options={weekend} value={value} onChoose={setValue} />
       </SheetFields>
       <SheetFooter>

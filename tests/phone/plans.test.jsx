@@ -37,6 +37,8 @@ beforeEach(async () => {
 });
 afterEach(() => void (Date.now = realNow));
 
+// Required late, as the app reads the server's address when it loads.
+const syncNow = () => act(() => require('../../state/services').account.store.getState().session.sync.run());
 const checked = (testId) => waitFor(() => expect(screen.getByTestId(testId)).toBeChecked());
 const planOrder = () => screen.getAllByTestId(/^plan-row-/).map(({ props }) => props.testID.replace('plan-row-', ''));
 const markerArt = (peakId) => /(\w+)\.png/.exec(screen.getByTestId(`marker-${peakId}`).props.image.testUri)[1];
@@ -162,6 +164,26 @@ test('a plan that could not be stored is not shown as made', async () => {
   await tap('plan-toggle');
   expect(await screen.findByText(/^Could not save the plan/)).toBeOnTheScreen();
   expect(screen.getByTestId('plan-toggle')).not.toBeChecked();
+});
+
+test('a guest who plans a peak that their account once planned and climbed does not get its old day back', async () => {
+  const { email } = await launchSignedIn();
+  await planOnMap(['ruy']);
+  await wakeOn(SUNDAY);
+  for (const step of ['tab-home', 'log-outing', 'outing-save', 'unlock-close']) await tap(step);
+  await syncNow();
+
+  screen.unmount();
+  await AsyncStorage.clear();
+  hardware.keychain.clear();
+  await launch();
+  await tap('continue-guest');
+  await openPeak('ruy');
+  await tap('plan-toggle');
+  await signIn(email);
+  await checked('plan-toggle');
+  await syncNow();
+  expect(screen.getByTestId('plan-other-day')).toHaveTextContent('Other day');
 });
 
 test('a guest who plans a peak signs in, and finds it planned', async () => {
