@@ -14,7 +14,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/**/*.test.js?(x)'],
     modulePathIgnorePatterns: ['<rootDir>/bench', '<rootDir>/.expo'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/support/native_modules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/phone/support/native_modules.js',
+      '<rootDir>/tests/phone/support/api_address.js',
+    ],
     // As in a build, the app's own code goes through the React Compiler, and libraries do not.
     transform: {
       [APP_CODE]: ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }],

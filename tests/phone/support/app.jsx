@@ -5,7 +5,7 @@ import { localNoon } from '../../../rules/days.js';
 import { newEmail } from '../../support/samples.js';
 import { startServer } from '../../support/server_process.js';
 import { hardware, resetHardware } from './hardware';
-import { relayTo } from './signal';
+import { signal } from './signal';
 
 configure({ asyncUtilTimeout: 15000 });
 
@@ -21,7 +21,7 @@ jest.mock('zustand/vanilla', () => {
 let appStores;
 
 /** The real server, and the phone's signal to it. */
-export const world = {};
+export const world = { signal };
 
 const appStateListeners = new Set();
 const backHandlers = new Set();
@@ -30,8 +30,7 @@ const listenWith = (listeners) => (_, listener) =>
 
 beforeAll(async () => {
   world.server = await startServer();
-  world.signal = await relayTo(world.server.url);
-  process.env.EXPO_PUBLIC_API_URL = world.signal.url;
+  signal.serverUrl = world.server.url;
   jest.spyOn(AppState, 'addEventListener').mockImplementation(listenWith(appStateListeners));
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation(listenWith(backHandlers));
   // Replies from a real server arrive when they will, not inside act().
@@ -50,7 +49,7 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  world.signal.close();
+  signal.close();
   await world.server.stop();
 });
 
@@ -81,7 +80,7 @@ export const gone = (testId) => waitFor(() => expect(screen.queryAllByTestId(tes
 export const layOut = (view, width, height) =>
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
 export const pressBack = () => act(async () => [...backHandlers].reverse().some((handler) => handler()));
-export const setOnline = (online) => act(async () => world.signal.setOnline(online));
+export const setOnline = (online) => act(async () => signal.setOnline(online));
 
 export async function leaveAndReturn(meanwhile = () => {}) {
   await act(async () => appStateListeners.forEach((listener) => listener('background')));
