@@ -18,10 +18,7 @@ const SETUPS = [
 
 for (const setup of SETUPS) {
   const { language, width, textScale } = setup;
-  browserTest(
-    `check 6: from an old notebook to all 39 (${language}, ${width} points, text × ${textScale})`,
-    async (world) => {
-      assert.deepEqual(await faultsAlong((atStop) => journey(world, setup, atStop), language), []);
-    },
-  );
+  browserTest(`from an old notebook to all 39 (${language}, ${width} points, text × ${textScale})`, async (world) => {
+    assert.deepEqual(await faultsAlong((atStop) => journey(world, setup, atStop), language), []);
+  });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { browserTest } from '../support/browser_test.js';
 import { manyClimbs } from '../support/samples.js';
 
-browserTest('check 7: a climb logged offline is pending, then synced, then on a second phone', async (world) => {
+browserTest('a climb logged offline is pending, then synced, then on a second phone', async (world) => {
   const first = await world.openPhone();
   const email = await first.signIn();
   await first.tap('tab-diary');

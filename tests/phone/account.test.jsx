@@ -49,7 +49,7 @@ test('sign-in explains a bad address, no connection and a wrong code, and takes 
   );
 });
 
-test('check 12: a guest is asked to sign in, stores nothing, and then returns to that peak’s form', async () => {
+test('a guest is asked to sign in, stores nothing, and then returns to that peak’s form', async () => {
   await launch();
   await tap('continue-guest');
   await tap('peak-row-vihren');
@@ -144,7 +144,7 @@ test('the language is the phone’s at first, and then the one chosen', async ()
   expect(screen.getByText('Send code')).toBeOnTheScreen();
 });
 
-test('check 10: in Bulgarian the list, the peak’s page and the card are in Bulgarian', async () => {
+test('in Bulgarian the list, the peak’s page and the card are in Bulgarian', async () => {
   await launchSignedIn(['musala']);
   await tap('tab-settings');
   await tap('language-bg');
@@ -157,7 +157,7 @@ test('check 10: in Bulgarian the list, the peak’s page and the card are in Bul
   expect(screen.getByTestId('share-card')).toHaveTextContent(/^[^a-z]*Най-висок връх[^a-z]*Мусала[^a-z]*$/i);
 });
 
-test('check 11: the card shows 3/39 and 7 %, is drawn 1080 pixels wide and shared; a failure is told', async () => {
+test('the card shows 3/39 and 7 %, is drawn 1080 pixels wide and shared; a failure is told', async () => {
   const { email } = await launchSignedIn(['musala', 'botev', 'ruy']);
   await tap('open-share-card');
   expect(screen.getByTestId('share-card')).toHaveTextContent(/3\/397 %.*Musala.*1 of 6/);
