@@ -143,7 +143,7 @@ test('each badge says how it is earned, and each medal has its number', async ()
   await tap('open-achievements');
   await shows('badge-peaks-10', /Climb 10 different peaks1\/10 peaks/);
   await shows('badge-hard-peak', /Climb a hard or very hard peak/);
-  await shows('badge-range-kraishte', /Climb all 18 peaks of this range1\/18/);
+  await shows('badge-range-kraishte', /Climb every peak of this range1\/18/);
   await shows('badge-range-stara-planina', /Climb this range’s one peak/);
   const medals = screen.getAllByTestId('medal-count', { includeHiddenElements: true });
   expect(medals.map(({ props }) => props.children)).toEqual([5, 10, 20, 30]);
