@@ -27,9 +27,9 @@ const draftsOfPeak = (diary, peakId) => waitingDrafts(diary).filter((entry) => p
 export function newForm(diary, { id, peakId, date, onSummit }) {
   const waiting = draftsOfPeak(diary, peakId);
   const isOfThisClimb = ({ draft: { changes } }) => !onSummit || !changes.climbed_on || isSameDate(changes, date);
-  const own = waiting.find(isOfThisClimb);
-  const name = own?.name ?? peakDraftName(peakId, waiting.length > 0 && date.climbed_on);
-  return { id: own?.draft.id ?? id, peakId, date, onSummit, name, found: own?.draft ?? null, touched: {} };
+  const resumed = waiting.find(isOfThisClimb);
+  const name = resumed?.name ?? peakDraftName(peakId, waiting.length > 0 && date.climbed_on);
+  return { id: resumed?.draft.id ?? id, peakId, date, onSummit, name, found: resumed?.draft ?? null, touched: {} };
 }
 
 export function editForm(diary, climbId) {

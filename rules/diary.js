@@ -10,9 +10,6 @@ export const byDiaryOrder = (a, b) =>
   descending(a.created_at, b.created_at) ||
   descending(a.id, b.id);
 
-/** The climbs that are not deleted, in diary order. */
-export const diaryOrder = (rows) => rows.filter((row) => !row.deleted).sort(byDiaryOrder);
-
 /** The year that a climb is listed under, which is empty when its date is unknown. */
 export const yearOf = (climb) => knownDate(climb).slice(0, 4);
 

@@ -1,16 +1,14 @@
-import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { StyleSheet } from 'react-native';
-import { findPeak } from '../../rules/catalogue.js';
 import { useWording } from '../../state/use_wording';
 import { NoticeCard } from '../cards/notice_card';
 import { RivalNotesCard } from '../cards/rival_notes_card';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button_row';
 import { ClimbDateField, dateProblemKey } from '../controls/climb_date_field';
-import { Field, Problem } from '../controls/field';
+import { Problem } from '../controls/field';
 import { NotesField } from '../controls/notes_field';
-import { PickerButton } from '../controls/picker_button';
+import { PeakField } from '../controls/peak_field';
 import { PINNED_SCALE } from '../theme';
 import { SheetFields, SheetFooter } from './sheet';
 
@@ -57,7 +55,7 @@ function Actions({ editor, onSave, onSaveAnother, onDelete }) {
 }
 
 export function ClimbForm({ editor, onChangePeak, onDiscard, onSettleRival, ...actions }) {
-  const { t, fullName } = useWording();
+  const { t } = useWording();
   const { climb, today, problems, rivals } = editor;
   return (
     <>
@@ -65,15 +63,7 @@ export function ClimbForm({ editor, onChangePeak, onDiscard, onSettleRival, ...a
         {editor.stored?.deleted && <NoticeCard tone="caution" text={t('climb.deleted_elsewhere')} />}
         {editor.restored && <NoticeCard text={t('climb.restored')} />}
         {rivals.length > 0 && <NoticeCard tone="caution" text={t('rival.notice')} />}
-        <Field label={t('climb.peak')}>
-          <PickerButton
-            testID="climb-change-peak"
-            label={t('climb.peak')}
-            value={fullName(findPeak(climb.peak_id))}
-            icon={faChevronDown}
-            onPress={onChangePeak}
-          />
-        </Field>
+        <PeakField testID="climb-change-peak" peakId={climb.peak_id} onPress={onChangePeak} />
         <ClimbDateField value={climb} today={today} invalid={Boolean(problems.day)} onChange={editor.change} />
         {editor.repeats && <NoticeCard testID="climb-repeat" text={t(`repeat.${climb.date_precision}`)} />}
         <NotesField

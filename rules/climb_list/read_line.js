@@ -50,7 +50,7 @@ function climbedNames(pieces) {
 function chooseDates(line, pieces) {
   const touch = (a, b) => a && b && line.slice(a.end, b.start).trim() === '';
   const hasName = pieces.some(isName);
-  const own = [];
+  const climbDates = [];
   let inWords;
   pieces.forEach((piece, at) => {
     if (!isDate(piece)) return;
@@ -61,18 +61,18 @@ function chooseDates(line, pieces) {
     if (follows) {
       const isBesideName = isName(pieces[at - 2]) && touch(pieces[at - 2], before);
       if ((piece.day || isBesideName || at === 1) && piece.year && !NOT_THE_DAY.test(before.text)) inWords ??= piece;
-    } else if (own.length > 0) {
+    } else if (climbDates.length > 0) {
       if (
         !leads &&
         piece.year &&
-        pieces.slice(pieces.indexOf(own.at(-1)), at).every((one) => isDate(one) || isAnd(one))
+        pieces.slice(pieces.indexOf(climbDates.at(-1)), at).every((one) => isDate(one) || isAnd(one))
       )
-        own.push(piece);
+        climbDates.push(piece);
     } else if (leads && piece.isBare && at > 0 && !touch(before, piece) && !startsWithLink(after.text)) {
       inWords ??= piece;
-    } else own.push(piece);
+    } else climbDates.push(piece);
   });
-  return own.length > 0 || !inWords ? own : [{ ...inWords, isInWords: true }];
+  return climbDates.length > 0 || !inWords ? climbDates : [{ ...inWords, isInWords: true }];
 }
 
 /** A month alone is a date only where it is a whole piece, and counts only under a year's heading. */
@@ -182,8 +182,8 @@ export function readLine(line, { thisYear, isDated }) {
   if (groups.length === 1) return readClimb(line, groups[0], { thisYear, isDated });
   return groups.flatMap((pieces, at) => {
     const from = at === 0 ? 0 : pieces[0].start;
-    const own = line.slice(from, groups[at + 1]?.[0].start).replace(/[,;] ?$/, '');
+    const climbText = line.slice(from, groups[at + 1]?.[0].start).replace(/[,;] ?$/, '');
     const shifted = pieces.map((piece) => ({ ...piece, start: piece.start - from, end: piece.end - from }));
-    return readClimb(own, shifted, { thisYear, isDated });
+    return readClimb(climbText, shifted, { thisYear, isDated });
   });
 }

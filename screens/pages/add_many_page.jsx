@@ -21,8 +21,8 @@ const PEAK_ITEMS = [{ key: 'peaks', heading: 'peaks' }, ...PEAKS.map((peak) => (
 
 function itemsOf(rows) {
   return SECTIONS.flatMap((section) => {
-    const own = rows.filter((row) => row.section === section);
-    return own.length > 0 ? [{ key: section, heading: section, count: own.length }, ...own] : [];
+    const inSection = rows.filter((row) => row.section === section);
+    return inSection.length > 0 ? [{ key: section, heading: section, count: inSection.length }, ...inSection] : [];
   });
 }
 

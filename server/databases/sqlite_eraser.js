@@ -16,12 +16,12 @@ function background(work, database, rest) {
     const start = performance.now();
     const isDone = await work().catch(() => false);
     nextAt = performance.now() + (performance.now() - start) * rest;
-    if (!isDone) ask();
+    if (!isDone) schedule();
   }
-  function ask() {
+  function schedule() {
     if (database.open) timer ??= setTimeout(run, Math.max(DELAY, nextAt - performance.now())).unref();
   }
-  return ask;
+  return schedule;
 }
 
 /** Returns a function that soon clears deleted text from the files. */

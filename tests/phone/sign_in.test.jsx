@@ -78,8 +78,8 @@ test('a restart brings back no field for a code that has expired, or was never s
   await send(newEmail());
   await screen.findByTestId('code-input');
   const realNow = Date.now;
-  const later = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 11 * 60000);
-  await killAndRestart().finally(() => later.mockRestore());
+  const clockAhead = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 11 * 60000);
+  await killAndRestart().finally(() => clockAhead.mockRestore());
   expect(screen.queryByTestId('code-input')).toBeNull();
 });
 

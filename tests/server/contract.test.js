@@ -31,8 +31,8 @@ for (const [name, start] of Object.entries({ 'the server': startLocalApi, 'the s
       const api = await start(t);
       const email = newEmail();
       assert.equal((await api.call('POST', '/auth/code', { email: 'ana@' })).status, 400);
-      const ask = () => api.call('POST', '/auth/code', { email }).then(() => api.codeFor(email));
-      const [first, second] = [await ask(), await ask()];
+      const requestCode = () => api.call('POST', '/auth/code', { email }).then(() => api.codeFor(email));
+      const [first, second] = [await requestCode(), await requestCode()];
       assert.equal((await api.call('POST', '/auth/verify', { email, code: first })).status, 401);
       api.clock.time += 10 * 60000;
       assert.equal((await api.call('POST', '/auth/verify', { email, code: second })).status, 401);

@@ -87,9 +87,11 @@ test('a selected peak is named and clear of the chips, with rings and a dotted l
     tab.map.select(peak);
     const { markers, names, rings, lines } = drawn(tab);
     const starts = startPlacesOf(peak);
-    const own = markers.filter(({ peakIds }) => peakIds.includes(peak.id));
-    assert.deepEqual(ids(own).sort(), ids([peak, ...starts]).sort());
-    assert.ok(own.every(({ x, y, radius }) => y - radius > 94 && y < tab.size().height && x > 0 && x < phone.width));
+    const peakAndStarts = markers.filter(({ peakIds }) => peakIds.includes(peak.id));
+    assert.deepEqual(ids(peakAndStarts).sort(), ids([peak, ...starts]).sort());
+    assert.ok(
+      peakAndStarts.every(({ x, y, radius }) => y - radius > 94 && y < tab.size().height && x > 0 && x < phone.width),
+    );
     assert.ok(ids(names).includes(peak.id), peak.id);
     assert.deepEqual([rings.length > 0, lines.length], [true, starts.length]);
   }

@@ -132,8 +132,8 @@ test('rows and fields of a later version are kept and passed on, and hide no oth
   await program.put(id, { weather: { wind: 9 } });
   await program.put(strangeId, { notes: 'Of a fortieth peak' });
   const { body } = await server.db.selectFrom('climbs').select('body').where('id', '=', strangeId).executeTakeFirst();
-  const later = { body: body.replace('musala', 'kom') };
-  await server.db.updateTable('climbs').set(later).where('id', '=', strangeId).execute();
+  const ofUnknownPeak = { body: body.replace('musala', 'kom') };
+  await server.db.updateTable('climbs').set(ofUnknownPeak).where('id', '=', strangeId).execute();
 
   await syncAll();
   assert.deepEqual([a.notes(), a.diary().unknownCount, a.diary().restoring], [['Clear sky'], 1, false]);
