@@ -15,6 +15,9 @@ const byDayAndPosition = (a, b) => {
   return dayA === dayB ? a.position - b.position || (a.id < b.id ? -1 : 1) : dayA < dayB ? -1 : 1;
 };
 
+/** A day from before the peak was added is that of an earlier plan, which the phone that added it had not pulled. */
+const withoutStaleDay = (plan) => (plan.planned_on < plan.added_on ? { ...plan, planned_on: null } : plan);
+
 /** The plans that are neither deleted nor fulfilled: by day, undated last, and then in the hiker's order. */
 export function openPlans(plans, climbs) {
   const open = new Map(plans.filter((plan) => !plan.deleted).map((plan) => [plan.id, plan]));
@@ -23,7 +26,7 @@ export function openPlans(plans, climbs) {
     const plan = open.get(peak_id);
     if (plan && climbed_on >= plan.added_on && !plan.earlier_climbs?.includes(id)) open.delete(peak_id);
   }
-  return [...open.values()].sort(byDayAndPosition);
+  return [...open.values()].map(withoutStaleDay).sort(byDayAndPosition);
 }
 
 /** Open plans as outings, each `{ day, peaks }`. The peaks that have no day come last, with a `day` of null. */

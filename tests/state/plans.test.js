@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { localDay } from '../../rules/days.js';
-import { MINUTE, twoPhones } from '../support/hikers_phones.js';
+import { DAY, MINUTE, twoPhones } from '../support/hikers_phones.js';
 
 const planOf = (phone) => phone.diary().plans.map(({ id, planned_on }) => `${id} ${planned_on ?? 'undated'}`);
 const plan = (phone, ...inputs) => phone.act((diary) => diary.planPeaks(...inputs));
@@ -55,4 +55,15 @@ test('plans go with the account', async (t) => {
   assert.equal((await server.db.selectFrom('plans').select('id').execute()).length, 1);
   await a.account.deleteAccount();
   assert.deepEqual([await server.db.selectFrom('plans').select('id').execute(), a.disk.size], [[], 0]);
+});
+
+test('planning a peak on a phone that never saw its earlier plan does not bring back that plan’s day', async (t) => {
+  const { a, b, pass, syncAll } = await twoPhones(t);
+  await plan(a, ['musala'], today(a));
+  await a.save({ climbed_on: today(a) });
+  await a.sync();
+  pass(7 * DAY);
+  await plan(b, ['musala']);
+  await syncAll(b, a);
+  assert.deepEqual([planOf(a), planOf(b)], [['musala undated'], ['musala undated']]);
 });
