@@ -48,8 +48,15 @@ export function TabBar({ current, navigate }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule, backgroundColor: colours.white },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 5,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+    backgroundColor: colours.white,
+  },
   tab: { flex: 1, height: 55, alignItems: 'center', justifyContent: 'center', gap: 3 },
-  label: { fontFamily: fonts.regular, fontSize: 12, color: colours.muted },
+  // The longest Bulgarian label needs a little more than its fifth of a small screen.
+  label: { marginHorizontal: -4, maxWidth: 72, fontFamily: fonts.regular, fontSize: 12, color: colours.muted },
   current: { fontFamily: fonts.bold, color: colours.navy },
 });
