@@ -1,5 +1,6 @@
 // The browser build, with the service worker that opens it offline. Takes `expo export`'s options.
 import { parseArgs } from 'node:util';
+import { compressBuild } from './compress_build.js';
 import { runExpo } from './expo_cli.js';
 import { writeServiceWorker } from './service_worker.js';
 
@@ -7,3 +8,4 @@ const { values } = parseArgs({ options: { 'output-dir': { type: 'string', defaul
 
 await runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
 await writeServiceWorker(values['output-dir']);
+compressBuild(values['output-dir']);

@@ -56,8 +56,11 @@ export async function webRoutes(app, { webRoot, operatorContact }) {
     await app.register(fastifyStatic, {
       root: webRoot,
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (response, path) =>
-        response.setHeader('cache-control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+        response
+          .setHeader('vary', 'accept-encoding')
+          .setHeader('cache-control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
     });
   }
   app.setNotFoundHandler(({ method, url, headers }, reply) => {

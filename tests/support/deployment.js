@@ -17,13 +17,16 @@ export async function startDeployment(t) {
   const takeDown = () => readdirSync(folder.path).forEach((name) => rmSync(folder.file(name), { recursive: true }));
 
   async function deploy(version) {
-    const scripts = readdirSync(join('dist', SCRIPTS));
+    const scripts = readdirSync(join('dist', SCRIPTS)).filter((name) => name.endsWith('.js'));
     const renamed = (name) => name.replace(/\w{32}/, createHash('md5').update(`${version} ${name}`).digest('hex'));
     const withNewNames = (path) =>
       scripts.reduce((text, name) => text.replaceAll(name, renamed(name)), readFileSync(join('dist', path), 'utf8'));
 
     takeDown();
-    cpSync('dist', folder.path, { recursive: true, filter: (path) => !/(\w{32}|service_worker)\.js$/.test(path) });
+    cpSync('dist', folder.path, {
+      recursive: true,
+      filter: (path) => !/(\w{32}|service_worker)\.js$|\.(br|gz)$/.test(path),
+    });
     writeFileSync(folder.file('index.html'), withNewNames('index.html'));
     for (const name of scripts) {
       const code = `(window.scriptVersions ??= []).push(${version});\n${withNewNames(join(SCRIPTS, name))}`;
