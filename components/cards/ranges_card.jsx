@@ -11,7 +11,7 @@ import { colours, surfaces } from '../theme';
 
 /** A bar leads to what is left of its range or, once that is finished, to all of its peaks. */
 export function RangesCard({ ranges }) {
-  const { t, localText } = useWording();
+  const { localText } = useWording();
   const navigation = useNavigation();
   function open(range, isFinished) {
     showOnly({ range: range.id, status: isFinished ? null : 'unclimbed' });
@@ -23,7 +23,6 @@ export function RangesCard({ ranges }) {
         <Tappable
           key={range.id}
           testID={`range-${range.id}`}
-          aria-label={`${localText(range, 'name')}, ${t('common.of', { done, total })}`}
           onPress={() => open(range, done === total)}
           style={styles.range}
         >

@@ -7,7 +7,8 @@ import { tour } from '../support/tour.js';
 const faultsOnTour = (world, options) => faultsAlong((atStop) => tour(world, options, atStop), options.language);
 
 browserTest('on every screen, axe finds nothing serious and no text is missing', async (world) => {
-  assert.deepEqual(await faultsOnTour(world, { language: 'en' }), []);
+  // A tall window, as some of axe's rules skip what is scrolled out of view.
+  assert.deepEqual(await faultsOnTour(world, { language: 'en', height: 2400 }), []);
 });
 
 browserTest(
