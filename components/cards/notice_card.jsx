@@ -22,11 +22,12 @@ const TONES = {
 export function NoticeCard({ text, detail, tone = 'info', icon, action, testID }) {
   const { icon: usualIcon, ink, ...paint } = TONES[tone];
   const flexBasis = useTextWidth(150);
+  const longWordWidth = useTextWidth(110);
   return (
     <View testID={testID} style={[styles.card, paint]}>
       <View style={[styles.message, { flexBasis }]}>
         <Icon shape={icon ?? usualIcon} size={20} colour={ink} />
-        <View style={styles.lines}>
+        <View style={[styles.lines, { flexBasis: longWordWidth }]}>
           <AppText kind="small">{text}</AppText>
           {detail && (
             <AppText kind="tiny" colour="muted">
@@ -53,10 +54,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
+    // With large text in a narrow card, the icon goes above the words so that none is cut.
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     paddingVertical: 9,
   },
-  lines: { flex: 1 },
+  lines: { flexGrow: 1, flexShrink: 1 },
   action: { maxWidth: '100%' },
 });
