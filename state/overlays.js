@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** What lies over the screens. A sheet or dialog is `{ kind, props, key }`; a toast is `{ text, action, key }`. */
-export const useOverlays = create(() => ({ sheet: null, dialog: null, toast: null }));
+export const useOverlays = create(() => ({ sheet: null, dialog: null, toast: null, isToastLow: false }));
 
 let lastKey = 0;
 const show = (layer, content) => useOverlays.setState({ [layer]: { ...content, key: ++lastKey } });
@@ -14,6 +14,12 @@ export const closeDialog = () => useOverlays.setState({ dialog: null });
 export const closeOverlays = () => useOverlays.setState({ sheet: null, dialog: null });
 export const hideToast = () => useOverlays.setState({ toast: null });
 export const withdrawToastAction = () => void (useOverlays.getState().toast?.action && hideToast());
+
+/** Takes toasts away from the top of the screen, until the function that it returns is called. */
+export function lowerToasts() {
+  useOverlays.setState({ isToastLow: true });
+  return () => useOverlays.setState({ isToastLow: false });
+}
 
 /** Returns a function that closes the sheet that is open now, and leaves alone one that has replaced it since. */
 export function closerOfOpenSheet() {

@@ -13,6 +13,7 @@ import { AfterPaint } from '../hooks/after_paint';
 import { ExportGpxButton } from '../plans/export_gpx';
 import { PlanList } from '../plans/plan_list';
 import { DrawerHeader } from '../sheets/drawer_header';
+import { LowToastSlot } from '../sheets/toast';
 import { MapDrawer } from './map_drawer';
 import { NearList } from './near_list';
 import { PeakSummary } from './peak_summary';
@@ -61,6 +62,7 @@ export function MapSheet() {
   const [selected, pile, origin, stop] = useMapState((state) => [state.selected, state.pile, state.origin, state.stop]);
   const heights = useMapState(({ frame }) => sheetHeights(frame));
   const planCount = useMapState(({ status, plans }) => (status === 'planned' ? plans.length : null));
+  const isFocused = useIsFocused();
   const showsList = !selected && !pile;
   const header = (
     <DrawerHeader
@@ -77,6 +79,7 @@ export function MapSheet() {
       <View style={showsList ? styles.list : styles.hidden}>
         <AfterPaint>{planCount === null ? <NearList /> : <PlanList />}</AfterPaint>
       </View>
+      {stop === RAISED && isFocused && <LowToastSlot />}
     </MapDrawer>
   );
 }

@@ -2,13 +2,15 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../state/diary_hooks';
-import { hideToast, useOverlays, withdrawToastAction } from '../../state/overlays';
+import { hideToast, lowerToasts, useOverlays, withdrawToastAction } from '../../state/overlays';
 import { AppText } from '../controls/app_text';
 import { Tappable } from '../controls/tappable';
 import { colours, GUTTER, PINNED_SCALE, surfaces } from '../theme';
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 10000;
+
+const useIsCovered = () => useOverlays(({ sheet, dialog }) => Boolean(sheet || dialog));
 
 function ToastAction({ label, onPress, testID = 'toast-action' }) {
   function press() {
@@ -43,10 +45,18 @@ export function ToastSlot({ isEmpty, style, onLayout }) {
   );
 }
 
+/** While this is drawn, toasts show at the foot of its parent. For a screen with a title where they would go. */
+export function LowToastSlot() {
+  const isCovered = useIsCovered();
+  useEffect(() => lowerToasts(), []);
+  return <ToastSlot isEmpty={isCovered} style={styles.low} />;
+}
+
 /** Times and speaks every toast. It shows them at the top, except over a sheet, which finds them a place itself. */
 export function Toast() {
   const toast = useOverlays((overlays) => overlays.toast);
-  const isCovered = useOverlays(({ sheet, dialog }) => Boolean(sheet || dialog));
+  const isCovered = useIsCovered();
+  const isLow = useOverlays((overlays) => overlays.isToastLow);
   // Time spent admiring new badges must not use up the chance to undo.
   const isHeld = useOverlays((overlays) => Boolean(overlays.toast?.action) && overlays.sheet?.kind === 'unlock');
   const session = useSession();
@@ -66,11 +76,12 @@ export function Toast() {
   useEffect(() => withdrawToastAction, [session]);
 
   // The slot stays, as a browser speaks only what enters a status that is already there.
-  return <ToastSlot isEmpty={isCovered} style={{ top: top + 8 }} />;
+  return <ToastSlot isEmpty={isCovered || isLow} style={{ top: top + 8 }} />;
 }
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
+  low: { bottom: 12 },
   toast: {
     ...surfaces.floating,
     maxWidth: '100%',
