@@ -34,15 +34,18 @@ browserTest('a new phone says that it is restoring, not 0/39', async (world) => 
 });
 
 browserTest('two tabs keep each other’s climbs, and sign out together', async (world) => {
+  // With this climb the next two earn no badge, whose sheet could open in either tab.
+  const hiker = await world.server.signIn();
+  await hiker.putAll([{ peak_id: 'vihren' }]);
   const first = await world.openPhone();
-  await first.signIn();
+  await first.signIn(hiker.email);
   const second = await world.openTab(first.context);
-  await second.count(0);
+  await second.count(1);
   await first.context.route('**/climbs/*', (route) => route.abort());
   await Promise.all([first.log('musala'), second.log('ruy')]);
-  await Promise.all([first.count(2), second.count(2)]);
+  await Promise.all([first.count(3), second.count(3)]);
   await first.page.reload();
-  await first.count(2);
+  await first.count(3);
   await second.tap('tab-settings');
   await second.tap('sign-out');
   await second.sees('2 changes are not synced yet');
