@@ -137,7 +137,11 @@ browserTest('a tab that has only its first script gets the rest of its own versi
 
 browserTest('a first visit whose version is replaced half-way starts again with the new one', async (world) => {
   const site = await startDeployment({ after: (cleanUp) => cleanUps.push(cleanUp) });
-  const deployFirst = (route) => site.deploy(2).then(() => route.continue());
+  const goLive = await site.stage(2);
+  function deployFirst(route) {
+    goLive();
+    return route.continue();
+  }
   const prepare = (context) => context.route('**/deferred_parts-*', deployFirst, { times: 1 });
   const phone = await world.openPhone({ server: site.server, prepare });
   await phone.tap('continue-guest');
