@@ -15,7 +15,8 @@ const HEAD = { created_at: Timestamp, updated_at: Timestamp, deleted: v.boolean(
 const BOOKKEEPING = { stamps: v.optional(v.record(v.string(), Timestamp)), claimed_at: v.optional(Timestamp) };
 
 const entriesWhere = (object, keep) => Object.fromEntries(Object.entries(object).filter(keep));
-const without = (object, keys) => entriesWhere(object, ([key]) => !keys.includes(key));
+const without = (object, keys) =>
+  keys.some((key) => key in object) ? entriesWhere(object, ([key]) => !keys.includes(key)) : object;
 const headOf = ({ created_at, updated_at, deleted, claimed_at }) => ({ created_at, updated_at, deleted, claimed_at });
 
 /** The rule of a field whose last write wins. `companions` gives the fields that change with it, and their defaults. */

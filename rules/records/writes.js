@@ -7,14 +7,17 @@ import { BELIEVED_AHEAD_MS, disbelieving } from './stamps.js';
 
 const FIRST_ISSUE = { abortEarly: true };
 
+/** What all the writes of one request are judged by. `merge` is its query's. */
+export const termsOf = (now, merge) => ({ now, lastDay: latestDayOnEarth(now), hasHistory: merge === 'fields' });
+
 /** Returns `{id, record}`, or the `problem` and, for one of shape, the `field` that has it. */
-export function readWrite(kind, row, { now, hasHistory }) {
+export function readWrite(kind, row, { lastDay, hasHistory }) {
   const id = v.safeParse(kind.id, row?.[kind.idField]);
   if (!id.success) return { problem: 'invalid_request', field: kind.idField };
   const sent = recordIn(kind, row);
   const { issues, output } = v.safeParse(kind.schema, hasHistory ? sent : kind.snapshotOf(sent), FIRST_ISSUE);
   if (issues) return { problem: 'invalid_request', field: String(issues[0].path[0].key) };
-  const problem = kind.problem(id.output, output, latestDayOnEarth(now));
+  const problem = kind.problem(id.output, output, lastDay);
   return problem ? { problem } : { id: id.output, record: output };
 }
 

@@ -61,6 +61,8 @@ export async function openSqlite(path, { lockWait, migrate }) {
   database.pragma('secure_delete = ON');
   // A longer log (40 MB) means that a busy page is copied back to the database far less often.
   database.pragma('wal_autocheckpoint = 10000');
+  // Otherwise a write of many rows journals their pages in a temporary file, which nothing erases.
+  database.pragma('temp_store = MEMORY');
   database.pragma('busy_timeout = 0');
 
   // Kysely prepares every query afresh. The server has a bounded set of query texts, so all can be kept.

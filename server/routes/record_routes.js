@@ -1,7 +1,7 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import { BATCH_BYTES, BATCH_RECORDS } from '../../rules/records/kinds.js';
-import { readWrite } from '../../rules/records/writes.js';
+import { readWrite, termsOf } from '../../rules/records/writes.js';
 import { Refusal } from '../errors.js';
 import { changesSince } from '../records/changes.js';
 import { recordWriter } from '../records/writer.js';
@@ -31,7 +31,7 @@ export async function recordRoutes(app, { kind, db, now }) {
 
   /** For each row, the one that was kept, as JSON text, or a Refusal. */
   async function write({ userId, query: { merge } }, rows) {
-    const terms = { now: now(), hasHistory: merge === 'fields' };
+    const terms = termsOf(now(), merge);
     const read = rows.map((row) => readWrite(kind, row, terms));
     const writes = read.filter(({ problem }) => !problem);
     const results = (writes.length > 0 ? await writeBatch({ userId, writes, ...terms }) : []).values();

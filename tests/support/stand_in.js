@@ -1,6 +1,6 @@
 import { timestamp } from '../../rules/days.js';
 import { digestOf, KINDS } from '../../rules/records/kinds.js';
-import { applyWrite, readWrite } from '../../rules/records/writes.js';
+import { applyWrite, readWrite, termsOf } from '../../rules/records/writes.js';
 import { codeDigits, parseEmail } from '../../rules/sign_in.js';
 
 const reply = (status, data = '') => ({ status, data, headers: {} });
@@ -37,7 +37,7 @@ export function createStandIn({ now = Date.now, pageSize = 1000 } = {}) {
   const rowOf = (account, kind, id, record) => ({ [kind.idField]: id, user_id: account.id, ...record });
 
   function write(account, kind, row, { merge }) {
-    const terms = { now: now(), hasHistory: merge === 'fields' };
+    const terms = termsOf(now(), merge);
     const { problem, id, record: written } = readWrite(kind, row, terms);
     if (problem) return errorOf(problem);
     const table = account.tables[kind.name];
