@@ -5,10 +5,12 @@ import { FIRST_DAY, isDay } from './days.js';
 export const NOTES_LIMIT = 2000;
 export const CLIMBS_LIMIT = 50000;
 
+const SUSPECT = /[\0\uD800-\uDFFF]/;
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 /** Trims, and replaces what a database cannot hold: NUL, and half of an emoji. */
 export function cleanNotes(notes) {
+  if (!SUSPECT.test(notes)) return notes.trim();
   return notes
     .replaceAll('\0', '')
     .replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'))

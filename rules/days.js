@@ -4,8 +4,9 @@ export const FIRST_DAY = '1900-01-01';
 
 const EARLIEST_ZONE_MS = 14 * 60 * 60 * 1000;
 
-const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const TIME_OF_DAY = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const DAY_PATTERN = '\\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
+const DAY = new RegExp(`^${DAY_PATTERN}$`);
+const TIMESTAMP = new RegExp(`^${DAY_PATTERN}T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d{3}Z$`);
 
 const pad = (number, width) => String(number).padStart(width, '0');
 
@@ -41,10 +42,11 @@ export const latestDayOnEarth = (now) => timestamp(now + EARLIEST_ZONE_MS).slice
 export const timestamp = (milliseconds) => new Date(milliseconds).toISOString();
 
 /** Every stored row is checked at launch, so only a month's last days pay for a Date, which would roll them over. */
-export function isDay(text) {
-  if (!DAY.test(text)) return false;
-  const date = Number(text.slice(8));
-  return date <= 28 || new Date(`${text}T00:00:00.000Z`).getUTCDate() === date;
+function isInItsMonth(text) {
+  const date = Number(text[8]) * 10 + Number(text[9]);
+  return date <= 28 || new Date(`${text.slice(0, 10)}T00:00:00.000Z`).getUTCDate() === date;
 }
 
-export const isTimestamp = (text) => isDay(text.slice(0, 10)) && TIME_OF_DAY.test(text.slice(10));
+export const isDay = (text) => DAY.test(text) && isInItsMonth(text);
+
+export const isTimestamp = (text) => TIMESTAMP.test(text) && isInItsMonth(text);

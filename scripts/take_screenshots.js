@@ -2,7 +2,7 @@
 import { startBrowserWorld } from '../tests/support/browser.js';
 import { tour } from '../tests/support/tour.js';
 
-const WANTED = { en: ['home', 'planning', 'form'], bg: ['peaks'] };
+const WANTED = { en: ['home', 'plans', 'form'], bg: ['peaks'] };
 
 const world = await startBrowserWorld();
 for (const [language, names] of Object.entries(WANTED)) {

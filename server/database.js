@@ -13,9 +13,10 @@ async function migrate(db) {
 }
 
 /**
- * Opens and migrates the database. A transaction must begin by writing the row that it depends on, since PostgreSQL
+ * Opens and migrates the database. A transaction must begin by locking the row that it depends on, since PostgreSQL
  * locks rows where SQLite locks the file. The result is a Kysely with more functions:
  * - `lockOf(userId)` names the lock that a write to that account waits for.
+ * - `locking(select)` makes a query lock the rows that it reads, as a write would.
  * - `eraseDeletedText()` soon clears from the files what has been deleted, as far as the database allows.
  * - `undecoded(expression)` selects text as a Buffer, where that is quicker than as a string.
  */

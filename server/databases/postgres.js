@@ -33,5 +33,10 @@ export async function openPostgres(connectionString, { lockWait, migrate }) {
     idle_in_transaction_session_timeout: 30000,
   });
   // Dead rows are the vacuum's to overwrite: no client can ask for it.
-  return Object.assign(db, { eraseDeletedText: () => {}, lockOf: (userId) => userId, undecoded: (text) => text });
+  return Object.assign(db, {
+    eraseDeletedText: () => {},
+    lockOf: (userId) => userId,
+    locking: (select) => select.forNoKeyUpdate(),
+    undecoded: (text) => text,
+  });
 }

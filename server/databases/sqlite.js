@@ -79,6 +79,8 @@ export async function openSqlite(path, { lockWait, migrate }) {
   return Object.assign(db, {
     eraseDeletedText,
     lockOf: () => 'database',
+    // A transaction holds the whole file from its start.
+    locking: (select) => select,
     undecoded: (text) => sql`cast(${text} as blob)`,
   });
 }

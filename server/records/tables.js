@@ -7,4 +7,4 @@ export const tableOf = (kind) => `${kind.name}s`;
 export const counterOf = (kind) => `${kind.name}_count`;
 
 export const bodyOf = (kind, { id, userId, record }) =>
-  JSON.stringify({ [kind.idField]: id, user_id: userId, ...record });
+  JSON.stringify(Object.assign({ [kind.idField]: id, user_id: userId }, record));

@@ -17,34 +17,25 @@ async function inChunks(rows, run) {
 
 function writeQueries(db, kind) {
   const tallies = kind.limit ? ['last_change', counterOf(kind)] : ['last_change'];
-  const account = (slot) =>
-    db.updateTable('accounts').where(
-      'id',
-      '=',
-      slot(({ userId }) => userId),
-    );
+  const owner = (slot) => slot(({ userId }) => userId);
   const each = (count, make) => Array.from({ length: count }, (_, index) => make(index));
   const latest = ({ ref }) => ({ changed_at: ref('excluded.changed_at'), body: ref('excluded.body') });
 
   return {
     lockAccount: preparedQuery((slot) =>
-      account(slot)
-        .where('closed', '=', 0)
-        .set(({ ref }) => ({ last_change: ref('last_change') }))
-        .returning(tallies),
+      db.locking(db.selectFrom('accounts').select(tallies).where('id', '=', owner(slot)).where('closed', '=', 0)),
     ),
     updateAccount: preparedQuery((slot) =>
-      account(slot).set(Object.fromEntries(tallies.map((column) => [column, slot((input) => input.account[column])]))),
+      db
+        .updateTable('accounts')
+        .set(Object.fromEntries(tallies.map((column) => [column, slot(({ account }) => account[column])])))
+        .where('id', '=', owner(slot)),
     ),
     read: preparedQuery((slot, count) =>
       db
         .selectFrom(tableOf(kind))
         .select(['id', 'changed_at', 'body'])
-        .where(
-          'user_id',
-          '=',
-          slot(({ userId }) => userId),
-        )
+        .where('user_id', '=', owner(slot))
         .where(
           'id',
           'in',
@@ -77,8 +68,10 @@ async function writeToAccount({ kind, trx, queries, now }, userId, batches) {
     const row = rows.get(id);
     if (!row && account[counterOf(kind)] >= kind.limit) return new Refusal(`${kind.name}_limit`);
     const kept = row && withBelievableStamps(kind, recordIn(kind, JSON.parse(row.body)), Math.min(row.changed_at, now));
-    const body = bodyOf(kind, { id, userId, record: applyWrite(kind, kept, written, { now, hasHistory }) });
-    if (body === row?.body) return body;
+    const record = applyWrite(kind, kept, written, { now, hasHistory });
+    const body = bodyOf(kind, { id, userId, record });
+    const result = { body, isAsSent: record === written };
+    if (body === row?.body) return result;
     if (body.length > RECORD_CHARACTERS) return new Refusal('record_too_large');
 
     if (!row && kind.limit) account[counterOf(kind)] += 1;
@@ -86,7 +79,7 @@ async function writeToAccount({ kind, trx, queries, now }, userId, batches) {
     const next = { user_id: userId, id, changed_at: account.last_change, body };
     rows.set(id, next);
     changed.set(id, next);
-    return body;
+    return result;
   }
 
   const results = batches.map(({ writes, hasHistory }) => writes.map((each) => write(each, hasHistory)));
@@ -99,7 +92,7 @@ async function writeToAccount({ kind, trx, queries, now }, userId, batches) {
 
 /**
  * Returns a function that takes a batch, `{userId, writes, hasHistory}`. Once that is on disk it resolves to a result
- * for each write: the row that was kept, as JSON text, or a Refusal.
+ * for each write: the `body` of the row that was kept and whether that `isAsSent`, or a Refusal.
  */
 export function recordWriter(db, kind, now) {
   const queries = writeQueries(db, kind);

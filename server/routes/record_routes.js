@@ -24,12 +24,18 @@ const COMPRESSION = {
 
 const malformed = (field) => new Refusal('invalid_request', { message: `${field} is missing or malformed` });
 
+/** A new row that was stored as it came is not sent back, which spares a backlog a second trip. */
+function resultText(result) {
+  if (result instanceof Refusal) return JSON.stringify({ error: { code: result.code, message: result.message } });
+  return result.isAsSent ? '{"stored":true}' : `{"kept":${result.body}}`;
+}
+
 /** The routes of one kind of record: a write, a batch of writes, and a pull. */
 export async function recordRoutes(app, { kind, db, now }) {
   const { collection, idField } = kind;
   const writeBatch = recordWriter(db, kind, now);
 
-  /** For each row, the one that was kept, as JSON text, or a Refusal. */
+  /** For each row, the writer's result, or a Refusal. */
   async function write({ userId, query: { merge } }, rows) {
     const terms = termsOf(now(), merge);
     const read = rows.map((row) => readWrite(kind, row, terms));
@@ -43,18 +49,14 @@ export async function recordRoutes(app, { kind, db, now }) {
   app.put(`/${collection}/:id`, { schema: WRITE }, async (request, reply) => {
     const [kept] = await write(request, [{ ...request.body, [idField]: request.params.id }]);
     if (kept instanceof Refusal) throw kept;
-    return reply.type('application/json').send(kept);
+    return reply.type('application/json').send(kept.body);
   });
 
   app.post(`/${collection}/batch`, { schema: WRITE, bodyLimit: BATCH_BYTES }, async (request, reply) => {
     const rows = request.body?.[collection];
     if (!Array.isArray(rows)) throw malformed(collection);
     if (rows.length > BATCH_RECORDS) throw new Refusal('batch_too_large');
-    const results = (await write(request, rows)).map((kept) =>
-      kept instanceof Refusal
-        ? JSON.stringify({ error: { code: kept.code, message: kept.message } })
-        : `{"kept":${kept}}`,
-    );
+    const results = (await write(request, rows)).map(resultText);
     return reply.type('application/json').send(`{"results":[${results.join()}]}`);
   });
 

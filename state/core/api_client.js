@@ -21,7 +21,8 @@ const WITH_HISTORY = { merge: 'fields' };
 
 // A row is ours if it has an id. What else it holds may be a later version's, and is kept all the same.
 const isRow = (kind, row) => typeof row?.[kind.idField] === 'string';
-const isResult = (kind, result) => isRow(kind, result?.kept) || typeof result?.error?.code === 'string';
+const isResult = (kind, result) =>
+  result?.stored === true || isRow(kind, result?.kept) || typeof result?.error?.code === 'string';
 const isListOf = (length, check, list) => Array.isArray(list) && list.length === length && list.every(check);
 const isEmpty = (_, status) => status === 204;
 
@@ -71,7 +72,9 @@ export function createApiClient({ baseURL, sendRequest }) {
         const { results } = await call('post', `/${kind.collection}/batch`, options, (body) =>
           isListOf(items.length, (result) => isResult(kind, result), body?.results),
         );
-        return results.map(({ kept, error }) => (kept ? { kept: recordIn(kind, kept) } : { refusal: error.code }));
+        return results.map(({ kept, error }, index) =>
+          error ? { refusal: error.code } : { kept: kept ? recordIn(kind, kept) : items[index].record },
+        );
       },
 
       async pull(kind, since) {

@@ -46,7 +46,7 @@ export function createStandIn({ now = Date.now, pageSize = 1000 } = {}) {
       account.lastChange = Math.max(now(), account.lastChange + 1);
       table.set(id, { id, record, changedAt: account.lastChange });
     }
-    return { kept: rowOf(account, kind, id, record) };
+    return { kept: rowOf(account, kind, id, record), isAsSent: record === written };
   }
 
   function pull(account, kind, { since, verify }) {
@@ -90,7 +90,12 @@ export function createStandIn({ now = Date.now, pageSize = 1000 } = {}) {
       'get account': () =>
         reply(200, { server_time: timestamp(now()), earlier_deleted: query.earlier && deletions.has(query.earlier) }),
       'get records': () => pull(account, kind, query),
-      'post records': () => reply(200, { results: body[resource].map((row) => write(account, kind, row, query)) }),
+      'post records': () =>
+        reply(200, {
+          results: body[resource]
+            .map((row) => write(account, kind, row, query))
+            .map(({ isAsSent, ...result }) => (isAsSent ? { stored: true } : result)),
+        }),
       'put records'() {
         const result = write(account, kind, { ...body, [kind.idField]: id }, query);
         return result.kept ? reply(200, result.kept) : reply(400, result);
