@@ -26,7 +26,9 @@ function DistanceFact({ peak }) {
   const fix = useFix();
   const isLive = useFixIsLive();
   if (!fix) return null;
-  return <Fact label={t(isLive ? 'peak.from_you' : 'peak.from_last_fix')} value={distanceAndPoint(fix, peak).way} />;
+  return (
+    <Fact label={t(isLive ? 'peak.from_you' : 'peak.from_last_fix')} value={distanceAndPoint(fix, peak).together} />
+  );
 }
 
 /** A peak's table of facts. */

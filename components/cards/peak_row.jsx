@@ -30,7 +30,7 @@ function RestrictionMark({ restriction }) {
 export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onChoose, testID }) {
   const { localText, metres, distanceAndPoint, language } = useWording();
   const facts = [mountainOf(peak, language), metres(peak.elevation_m), note].filter(Boolean).join(' · ');
-  const way = origin && distanceAndPoint(origin, peak);
+  const course = origin && distanceAndPoint(origin, peak);
   const restriction = restrictionOf(peak);
 
   return (
@@ -42,9 +42,9 @@ export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onCh
             {localText(peak, 'name')}
           </AppText>
           <DifficultyBadge difficulty={peak.difficulty} />
-          {way && (
+          {course && (
             <AppText kind="strong" style={styles.end}>
-              {way.distance}
+              {course.distance}
             </AppText>
           )}
         </View>
@@ -53,9 +53,9 @@ export const PeakRow = memo(function PeakRow({ peak, climbed, origin, note, onCh
             {facts}
           </AppText>
           {restriction && <RestrictionMark restriction={restriction} />}
-          {Boolean(way?.point) && (
+          {Boolean(course?.point) && (
             <AppText kind="small" colour="muted" style={styles.end}>
-              {way.point}
+              {course.point}
             </AppText>
           )}
         </View>

@@ -22,9 +22,11 @@ function Distance({ peak }) {
   const isLive = useFixIsLive();
   if (!origin && !fix) return null;
   const from = origin ? (origin.id ? 'place' : 'pin') : isLive ? 'you' : 'last_fix';
-  const way = distanceAndPoint(origin ?? fix, peak);
+  const course = distanceAndPoint(origin ?? fix, peak);
   const place = origin && localText(origin, 'name');
-  return <AppText kind="small">{t(`map.${way.point ? 'way_from' : 'beside'}_${from}`, { ...way, place })}</AppText>;
+  return (
+    <AppText kind="small">{t(`map.${course.point ? 'way_from' : 'beside'}_${from}`, { ...course, place })}</AppText>
+  );
 }
 
 export function PeakSummary({ peak }) {

@@ -58,12 +58,12 @@ export function createWording(language) {
 
     moment: (at, today) => (localDay(at) === today ? localTime(at) : `${day(localDay(at))}, ${localTime(at)}`),
 
-    /** How far a peak is and which way, and both together as `way`. At 0.0 km there is no direction. */
+    /** How far a peak is and which way, apart and `together`. At 0.0 km there is no direction. */
     distanceAndPoint(from, peak) {
       const distance = km(distanceKm(from, peak));
       const compass = compassPoint(from, peak);
       const point = compass ? t(`compass.${compass}`) : '';
-      return { distance, point, way: compass ? t('peak.way', { distance, point }) : distance };
+      return { distance, point, together: compass ? t('peak.way', { distance, point }) : distance };
     },
 
     /** Tells apart the two peaks that share a name. */

@@ -88,7 +88,7 @@ browserTest('Musala turns green, then grey, among 39 markers', async (world) => 
 
 browserTest('either of an overlapping pair is two taps away, by the list or by its marker', async (world) => {
   const phone = await guestOnMap(world);
-  for (const [peakId, way] of [
+  for (const [peakId, control] of [
     ['strazha', 'pile-row'],
     ['lyubash', 'pile-row'],
     ['lyubash', 'marker'],
@@ -97,7 +97,7 @@ browserTest('either of an overlapping pair is two taps away, by the list or by i
     await phone.page.mouse.click(...(await markerPoint(phone, 'strazha')));
     await phone.sees('Which peak?');
     await markerPoint(phone, peakId);
-    await phone.tap(`${way}-${peakId}`);
+    await phone.tap(`${control}-${peakId}`);
     await markerShows(phone, peakId, 'unclimbed_selected');
     const [, y] = await markerPoint(phone, peakId);
     assert.ok(
