@@ -3,6 +3,7 @@ import { KINDS } from '../../rules/records/kinds.js';
 import { createTransfers } from './transfers.js';
 
 const AFTER_CHANGE_MS = 150;
+const TIME_TRUSTED_MS = 10 * 60 * 1000;
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 5 * 60 * 1000;
 
@@ -20,27 +21,38 @@ export function createSync({ api, diary, replica, clock, serverClock, onAuthoriz
   let runAgain = false;
   let stopped = false;
   let failedRuns = 0;
+  let askedAt;
   let cancelRetry = () => {};
   let cancelSoon = () => {};
 
   /** Once stopped, no call starts, and no reply that comes late reaches the disk. */
-  const untilStopped = (calls) => {
-    const guarded =
-      (call) =>
-      async (...inputs) => {
-        const result = stopped || (await call(...inputs));
-        if (stopped) throw new Error('This session has ended');
-        return result;
-      };
-    return Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, guarded(call)]));
-  };
-  const liveApi = untilStopped(api);
-  const transfers = createTransfers({ api: liveApi, replica });
-  const steps = untilStopped({ ...transfers, onAuthorized });
+  async function unlessStopped(call) {
+    const result = stopped || (await call());
+    if (stopped) throw new Error('This session has ended');
+    return result;
+  }
+
+  /** A clock that has leapt since the server was asked would spoil every stamp that is corrected by it. */
+  async function keepTime() {
+    while (Math.abs(clock.now() - askedAt) > TIME_TRUSTED_MS) {
+      const now = clock.now();
+      serverClock.learn(Date.parse((await unlessStopped(api.profile)).server_time), now);
+      askedAt = now;
+    }
+  }
+
+  async function inTime(call) {
+    const reply = await unlessStopped(call);
+    await keepTime();
+    return reply;
+  }
+
+  const timedApi = Object.entries(api).map(([name, call]) => [name, (...inputs) => inTime(() => call(...inputs))]);
+  const transfers = createTransfers({ api: Object.fromEntries(timedApi), replica });
 
   async function pushAll() {
     const failures = [];
-    for (const kind of KINDS) failures.push(await steps.push(kind));
+    for (const kind of KINDS) failures.push(await unlessStopped(() => transfers.push(kind)));
     return failures.find(Boolean);
   }
 
@@ -48,12 +60,12 @@ export function createSync({ api, diary, replica, clock, serverClock, onAuthoriz
     if (replica.unreadable()) await diary.load();
     if (replica.unreadable()) throw Object.assign(new Error('The diary could not be read'), { kind: 'storage' });
 
-    const askedAt = clock.now();
-    serverClock.learn(Date.parse((await liveApi.profile()).server_time), askedAt);
-    await steps.onAuthorized();
+    askedAt = -Infinity;
+    await keepTime();
+    await inTime(onAuthorized);
 
     const heldBack = await pushAll();
-    for (const kind of KINDS) await steps.pull(kind);
+    for (const kind of KINDS) await unlessStopped(() => transfers.pull(kind));
     await replica.finishRestoring();
     await diary.awardQuietly();
     // The pull may have found rows that the server lacks, or earned a badge.

@@ -76,3 +76,21 @@ test('a clock that is set back in the middle of a sync loses no edit', async (t)
   await b.sync();
   assert.equal(b.row(id).climbed_on, '2026-07-02');
 });
+
+test('an edit made while the clock leaps ahead in the middle of a sync is not lost', async (t) => {
+  const { a, b, id } = await twoPhonesWithClimb(t);
+  await a.edit(id, { notes: 'Second' });
+  a.intercept = async (request, send) => {
+    const reply = await send();
+    if (request.method !== 'put') return reply;
+    a.clock.time += 365 * DAY;
+    await a.session().diary.editClimb({ id, changes: { climbed_on: '2026-07-02' } });
+    a.offline = true;
+    return reply;
+  };
+  await a.sync();
+  Object.assign(a, { intercept: null, offline: false });
+  await a.sync();
+  await b.sync();
+  assert.equal(b.row(id).climbed_on, '2026-07-02');
+});
