@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { gone, launch, launchSignedIn, pickDay, pressBack, restart, signIn, tap, type } from './support/app';
+import { onFullDisk } from './support/full_disk';
 import { hardware } from './support/hardware';
 
 const expectProgress = (count) =>
@@ -84,11 +84,10 @@ test('text and ticks survive Back and a killed app, and unread text holds up Sav
 test('a failed save says so and keeps the list', async () => {
   await launchSignedIn();
   await paste('Ruy 2019');
-  const write = AsyncStorage.multiSet.getMockImplementation();
-  AsyncStorage.multiSet.mockRejectedValue(new Error('The disk is full'));
-  await tap('many-save');
-  await screen.findByText(/Nothing was added/);
-  AsyncStorage.multiSet.mockImplementation(write);
+  await onFullDisk(async () => {
+    await tap('many-save');
+    await screen.findByText(/Nothing was added/);
+  });
   await tap('many-save');
   await tap('unlock-close');
   await expectProgress(1);

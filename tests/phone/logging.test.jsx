@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { localDay } from '../../rules/days.js';
 import { createWording } from '../../state/core/wording.js';
@@ -16,6 +15,7 @@ import {
   tap,
   type,
 } from './support/app';
+import { onFullDisk } from './support/full_disk';
 import { hardware } from './support/hardware';
 
 const DAY = 86400000;
@@ -137,9 +137,10 @@ test('on a full disk Save says that it failed and keeps the form', async () => {
   await setOnline(false);
   await openForm('musala');
   await type('climb-notes', 'Precious');
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
-  await tap('climb-save');
-  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  await onFullDisk(async () => {
+    await tap('climb-save');
+    expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  });
   expect(screen.getByTestId('climb-notes')).toHaveDisplayValue('Precious');
   expect(screen.queryByText(/^Saved/)).toBeNull();
   await save();

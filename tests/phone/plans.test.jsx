@@ -19,6 +19,7 @@ import {
   signIn,
   tap,
 } from './support/app';
+import { onFullDisk } from './support/full_disk';
 import { hardware } from './support/hardware';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
@@ -106,9 +107,10 @@ test('a passed day logs only what was reached, on its date, and says so when it 
   expect(screen.getByTestId('outing-date')).toHaveTextContent('19 July 2025');
   await tap('reached-strazha');
 
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
-  await tap('outing-save');
-  expect(await screen.findByText(/^Nothing was logged/)).toBeOnTheScreen();
+  await onFullDisk(async () => {
+    await tap('outing-save');
+    expect(await screen.findByText(/^Nothing was logged/)).toBeOnTheScreen();
+  });
   await tap('outing-save');
   await tap('unlock-close');
   await gone('passed-day');
@@ -160,9 +162,10 @@ test('a plan that could not be stored is not shown as made', async () => {
   await openPeak('musala');
   await screen.findByTestId('plan-toggle');
   await setOnline(false);
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
-  await tap('plan-toggle');
-  expect(await screen.findByText(/^Could not save the plan/)).toBeOnTheScreen();
+  await onFullDisk(async () => {
+    await tap('plan-toggle');
+    expect(await screen.findByText(/^Could not save the plan/)).toBeOnTheScreen();
+  });
   expect(screen.getByTestId('plan-toggle')).not.toBeChecked();
 });
 
