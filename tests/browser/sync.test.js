@@ -139,7 +139,7 @@ browserTest('a deletion under way cannot be cancelled, and a lost reply is not c
   await phone.sees('it is not known yet whether your account was deleted');
   await phone.context.unrouteAll();
   for (const each of [phone, other]) {
-    await each.page.reload();
+    await each.page.evaluate(() => dispatchEvent(new Event('focus')));
     await each.sees('Your account and diary have been deleted.');
     assert.doesNotMatch(await each.page.evaluate(() => JSON.stringify(localStorage)), /Private|account\//);
   }
