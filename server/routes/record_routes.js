@@ -40,14 +40,16 @@ export async function recordRoutes(app, { kind, db, now }) {
     const terms = termsOf(now(), merge);
     const read = rows.map((row) => readWrite(kind, row, terms));
     const writes = read.filter(({ problem }) => !problem);
-    const results = (writes.length > 0 ? await writeBatch({ userId, writes, ...terms }) : []).values();
+    const results = (
+      writes.length > 0 ? await writeBatch({ userId, writes, hasHistory: terms.hasHistory }) : []
+    ).values();
     return read.map(({ problem, field }) =>
       field ? malformed(field) : problem ? new Refusal(problem) : results.next().value,
     );
   }
 
   app.put(`/${collection}/:id`, { schema: WRITE }, async (request, reply) => {
-    const [kept] = await write(request, [{ ...request.body, [idField]: request.params.id }]);
+    const [kept] = await write(request, [Object.assign({}, request.body, { [idField]: request.params.id })]);
     if (kept instanceof Refusal) throw kept;
     return reply.type('application/json').send(kept.body);
   });
