@@ -15,6 +15,8 @@ export const useClimbed = () => useDiary((diary) => diary.climbed);
 /** Nothing to show yet, though the hiker may well have climbs: not the same as an empty diary. */
 export const useDiaryIsUnknown = () =>
   useDiary(({ restoring, unreadable, climbs }) => (restoring || unreadable) && climbs.length === 0);
+/** True while climbs or badges may still be missing, even if some have arrived. No total can be claimed until then. */
+export const useDiaryIsPartial = () => useDiary(({ restoring, unreadable }) => Boolean(restoring || unreadable));
 export const useSyncFailure = () => useStore(useSession()?.sync.store ?? guestSync, (sync) => sync.failure);
 
 /** Returns a function that opens the form, for a peak or with the picker. A guest signs in first. */

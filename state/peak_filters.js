@@ -8,20 +8,13 @@ export const useFilters = create(() => ({
   difficulty: null,
   status: null,
   sort: 'match',
-  /** Counts the calls of `showOnly`, each of which starts the list again from its top. */
-  freshStarts: 0,
 }));
 
 export const changeFilters = (changes) => useFilters.setState(changes);
 
 /** Clears the search and every filter but these, and keeps the order. */
 export const showOnly = (filters) =>
-  useFilters.setState(({ sort, freshStarts }) => ({
-    ...useFilters.getInitialState(),
-    sort,
-    freshStarts: freshStarts + 1,
-    ...filters,
-  }));
+  useFilters.setState(({ sort }) => ({ ...useFilters.getInitialState(), sort, ...filters }));
 
 export const useDiaryQuery = create(() => '');
 

@@ -5,8 +5,7 @@ import { faPersonHiking } from '@fortawesome/free-solid-svg-icons/faPersonHiking
 import { StyleSheet, View } from 'react-native';
 import { achievementProgress } from '../../rules/achievements.js';
 import { localDay } from '../../rules/days.js';
-import { useClimbed, useDiary } from '../../state/diary_hooks';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
+import { useClimbed, useDiary, useDiaryIsPartial } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { Icon } from '../controls/icon';
 import { AppText } from '../controls/app_text';

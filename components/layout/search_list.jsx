@@ -1,29 +1,24 @@
-import { useDeferredValue } from 'react';
-import { FlatList, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../theme';
+import { RowList } from './row_list';
 
 // About what the heading, the search box, the controls under it and the tab bar take from the rows.
 const CHROME_HEIGHT = 270;
 
 /**
- * A tab that is one list of `data` found for `query`, with the search box in its header. It ends above the keyboard:
- * neither iOS nor edge-to-edge Android shrinks the window for one.
+ * A tab that is one `RowList`, with the search box in its `header`. It ends above the keyboard: neither iOS nor
+ * edge-to-edge Android shrinks the window for one.
  */
-export function SearchList({ query, data, leastRowHeight, ...rest }) {
+export function SearchList({ header, leastRowHeight, ...rest }) {
   const { top } = useSafeAreaInsets();
   const rowsInView = Math.ceil(Math.max(useWindowDimensions().height - CHROME_HEIGHT, 1) / leastRowHeight);
-  // A keystroke waits only for the rows in view. Those below follow in small batches, between keystrokes.
-  const isTyping = useDeferredValue(query) !== query;
   return (
     <KeyboardAvoidingView testID="search-list-frame" behavior="padding" style={[styles.frame, { paddingTop: top }]}>
-      <FlatList
-        data={isTyping ? data.slice(0, rowsInView) : data}
-        initialNumToRender={rowsInView}
-        maxToRenderPerBatch={4}
-        keyboardShouldPersistTaps="handled"
+      <RowList
+        rowsInView={rowsInView}
         contentContainerStyle={styles.list}
-        ListHeaderComponentStyle={styles.header}
+        header={<View style={styles.header}>{header}</View>}
         {...rest}
       />
     </KeyboardAvoidingView>

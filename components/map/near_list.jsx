@@ -1,5 +1,4 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byDistance } from '../../rules/distance.js';
 import { isPeak } from '../../rules/map/origin.js';
@@ -9,9 +8,9 @@ import { EmptyCard } from '../cards/empty_card';
 import { NoticeCard } from '../cards/notice_card';
 import { PeakRow } from '../cards/peak_row';
 import { SummitApproachCard } from '../cards/summit_approach_card';
-import { useIsPainted } from '../hooks/after_paint';
+import { RowList } from '../layout/row_list';
 import { ExportGpxFoot } from '../plans/export_gpx';
-import { SheetScroll } from '../sheets/sheet';
+import { GUTTER } from '../theme';
 import { LocationNotice } from './location_notice';
 import { useHeldStill } from './use_held_still';
 import { WhileInView } from './while_in_view';
@@ -56,43 +55,52 @@ export function NearList() {
   const from = origin ?? fix;
   const others = peaks.filter((peak) => peak !== origin);
   const rows = from ? byDistance(others, from) : others;
-  const rowCount = useIsPainted() ? rows.length : ROWS_IN_VIEW;
-  const scroller = useRef(null);
-  useEffect(() => void scroller.current.scrollTo({ y: 0, animated: false }), [origin, status]);
+
+  const notices = (
+    <View style={styles.notices}>
+      {origin && <OriginNotice origin={origin} />}
+      <WhileInView>
+        {!origin && <LocationNotice />}
+        <Approach />
+      </WhileInView>
+      {rows.length === 0 && (
+        <EmptyCard
+          text={t(peaks.length === 0 ? `map.no_${status}` : `map.no_other_${status}`)}
+          action={{ label: t('map.show_all'), onPress: () => map.filter(null), testID: 'near-show-all' }}
+        />
+      )}
+      <View />
+    </View>
+  );
+  const renderPeak = (peak) => (
+    <PeakRow
+      testID={`near-row-${peak.id}`}
+      peak={peak}
+      climbed={climbed.has(peak.id)}
+      origin={from}
+      note={plans.some(({ id }) => id === peak.id) && t('plans.planned')}
+      onChoose={map.select}
+    />
+  );
 
   return (
-    <SheetScroll ref={scroller} testID="near-list" {...touchHandlers}>
-      <View style={styles.notices}>
-        {origin && <OriginNotice origin={origin} />}
-        <WhileInView>
-          {!origin && <LocationNotice />}
-          <Approach />
-        </WhileInView>
-        {rows.length === 0 && (
-          <EmptyCard
-            text={t(peaks.length === 0 ? `map.no_${status}` : `map.no_other_${status}`)}
-            action={{ label: t('map.show_all'), onPress: () => map.filter(null), testID: 'near-show-all' }}
-          />
-        )}
-        <View />
-      </View>
-      {rows.slice(0, rowCount).map((peak) => (
-        <PeakRow
-          key={peak.id}
-          testID={`near-row-${peak.id}`}
-          peak={peak}
-          climbed={climbed.has(peak.id)}
-          origin={from}
-          note={plans.some(({ id }) => id === peak.id) && t('plans.planned')}
-          onChoose={map.select}
-        />
-      ))}
-      {peaks.length > 0 && <ExportGpxFoot count={peaks.length} />}
-    </SheetScroll>
+    <RowList
+      testID="near-list"
+      subject={`${status} ${origin?.lat} ${origin?.lon}`}
+      items={rows}
+      renderRow={renderPeak}
+      rowsInView={ROWS_IN_VIEW}
+      header={notices}
+      footer={peaks.length > 0 && <ExportGpxFoot count={peaks.length} />}
+      tabIndex={0}
+      contentContainerStyle={styles.list}
+      {...touchHandlers}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingVertical: 2 },
   // With the empty view at its end, the gap also parts the last notice from the rows.
   notices: { gap: 6 },
 });

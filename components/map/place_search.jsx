@@ -1,6 +1,6 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PEAKS } from '../../rules/catalogue.js';
 import { byDistance, distanceKm } from '../../rules/distance.js';
 import { searchPlaces } from '../../rules/map/places.js';
@@ -10,6 +10,7 @@ import { EmptyCard } from '../cards/empty_card';
 import { AppText } from '../controls/app_text';
 import { SearchBox } from '../controls/search_box';
 import { Tappable } from '../controls/tappable';
+import { RowList } from '../layout/row_list';
 import { Sheet } from '../sheets/sheet';
 import { colours, GUTTER } from '../theme';
 import { HeaderButton } from './header_button';
@@ -50,16 +51,13 @@ function PlaceSearch({ onChoose }) {
           onSubmitEditing={() => query.trim() && places[0] && choose(places[0])}
         />
       </View>
-      <FlatList
-        // A new search starts at the top of its results.
-        key={query}
-        data={places}
-        initialNumToRender={12}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
+      <RowList
+        subject={query}
+        items={places}
+        rowsInView={13}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptyCard text={t('map.no_place')} />}
-        renderItem={({ item }) => <PlaceRow place={item} onChoose={choose} />}
+        header={places.length === 0 && <EmptyCard text={t('map.no_place')} />}
+        renderRow={(place) => <PlaceRow place={place} onChoose={choose} />}
       />
     </Sheet>
   );

@@ -27,7 +27,6 @@ export function useHeldStill(value) {
     onMouseUp: lift,
     onMouseLeave: () => finger.current.down && lift(),
     onScroll: () => finger.current.down || lift(),
-    scrollEventThrottle: 200,
   };
   return [held ? held.value : value, handlers];
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { capitalised, dayName } from '../../state/core/plan_wording.js';
 import { openSheet, showToast } from '../../state/overlays';
 import { useChangePlans } from '../../state/plan_hooks';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
+import { useDiaryIsPartial } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 import { AppText } from '../controls/app_text';
 import { Button } from '../controls/button';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { outingsOf } from '../../rules/plans.js';
 import { useMap, useMapState } from '../../state/map_hooks';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
+import { useDiaryIsPartial } from '../../state/diary_hooks';
 import { useToday } from '../../state/use_today';
 import { useWording } from '../../state/use_wording';
 import { EmptyCard } from '../cards/empty_card';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { mountainOf } from '../../rules/catalogue.js';
 import { waitingDrafts } from '../../rules/drafts.js';
@@ -11,6 +11,7 @@ import { AppText } from '../controls/app_text';
 import { GuessNote } from '../controls/guess_note';
 import { SearchBox } from '../controls/search_box';
 import { Tappable } from '../controls/tappable';
+import { RowList } from '../layout/row_list';
 import { StatusMark } from '../pictures/status_mark';
 import { colours, GUTTER } from '../theme';
 
@@ -55,14 +56,14 @@ export function PeakPicker({ onChoose, marksDrafts, current }) {
         <SearchBox testID="climb-peak-search" value={query} onChangeText={setQuery} onSubmitEditing={chooseIfSure} />
         <GuessNote query={query} />
       </View>
-      <FlatList
-        data={peaks}
-        initialNumToRender={12}
-        keyboardShouldPersistTaps="handled"
+      <RowList
+        subject={query}
+        items={peaks}
+        rowsInView={12}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptyCard text={t('peaks.no_match')} />}
-        renderItem={({ item }) => (
-          <Choice peak={item} climbed={climbed.has(item.id)} hasDraft={hasDraft(item)} onChoose={onChoose} />
+        header={peaks.length === 0 && <EmptyCard text={t('peaks.no_match')} />}
+        renderRow={(peak) => (
+          <Choice peak={peak} climbed={climbed.has(peak.id)} hasDraft={hasDraft(peak)} onChoose={onChoose} />
         )}
       />
     </>

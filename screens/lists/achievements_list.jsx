@@ -4,8 +4,7 @@ import { TileGrid } from '../../components/cards/tile_card';
 import { RuledHeading } from '../../components/layout/headings';
 import { Page } from '../../components/layout/page';
 import { ACHIEVEMENTS } from '../../rules/achievements.js';
-import { useDiary } from '../../state/diary_hooks';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
+import { useDiary, useDiaryIsPartial } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 
 export function AchievementsList() {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { ClimbCard } from '../../components/cards/climb_card';
 import { DiaryNoticeCard } from '../../components/cards/diary_notice_card';
 import { EmptyCard } from '../../components/cards/empty_card';
@@ -66,7 +66,7 @@ export function DiaryList() {
     setRefreshing(false);
   }
 
-  const renderClimb = ({ item, index }) => (
+  const renderClimb = (item, index) => (
     <>
       {(index === 0 || yearOf(item) !== yearOf(found[index - 1])) && <YearHeading year={yearOf(item)} />}
       <ClimbCard testID="diary-row" climb={item} underYear excerpt={excerptOf(item.notes)} style={styles.row} />
@@ -76,14 +76,12 @@ export function DiaryList() {
   return (
     <SearchList
       testID="diary-list"
-      query={query}
-      data={found}
-      renderItem={renderClimb}
+      subject={query}
+      items={found}
+      renderRow={renderClimb}
       leastRowHeight={78}
-      windowSize={5}
-      refreshing={refreshing}
-      onRefresh={refresh}
-      ListHeaderComponent={<DiaryHeader query={query} shown={found.length} total={climbs.length} />}
+      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+      header={<DiaryHeader query={query} shown={found.length} total={climbs.length} />}
     />
   );
 }

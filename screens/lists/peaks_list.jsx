@@ -9,10 +9,9 @@ import { SearchList } from '../../components/layout/search_list';
 import { LocationNotice } from '../../components/map/location_notice';
 import { PEAKS, RANGES } from '../../rules/catalogue.js';
 import { listPeaks, whatIsFinished } from '../../rules/peak_filters.js';
-import { useClimbed, useDiary } from '../../state/diary_hooks';
+import { useClimbed, useDiary, useDiaryIsPartial } from '../../state/diary_hooks';
 import { changeFilters, showOnly, useFilters } from '../../state/peak_filters';
 import { usePosition, usePositionWatch } from '../../state/position_hooks';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
 import { useWording } from '../../state/use_wording';
 
 const setQuery = (query) => changeFilters({ query });
@@ -67,7 +66,7 @@ export function PeaksList() {
   usePositionWatch(byDistance);
   const peaks = listPeaks(filters, { climbed, plans, language, position });
 
-  const renderPeak = ({ item }) => (
+  const renderPeak = (item) => (
     <PeakCard
       testID={`peak-row-${item.id}`}
       peak={item}
@@ -79,13 +78,12 @@ export function PeaksList() {
 
   return (
     <SearchList
-      key={filters.freshStarts}
       testID="peak-list"
-      query={filters.query}
-      data={peaks}
-      renderItem={renderPeak}
+      subject={filters}
+      items={peaks}
+      renderRow={renderPeak}
       leastRowHeight={94}
-      ListHeaderComponent={<PeaksHeader filters={filters} shown={peaks.length} />}
+      header={<PeaksHeader filters={filters} shown={peaks.length} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EntryCard } from '../../components/add_many/entry_card';
 import { OrderQuestionCard } from '../../components/add_many/order_question_card';
 import { PasteBox } from '../../components/add_many/paste_box';
@@ -9,6 +9,7 @@ import { InvitationCard } from '../../components/cards/invitation_card';
 import { NoticeCard } from '../../components/cards/notice_card';
 import { SectionHeading } from '../../components/layout/headings';
 import { Page } from '../../components/layout/page';
+import { RowList } from '../../components/layout/row_list';
 import { GUTTER } from '../../components/theme';
 import { PEAKS } from '../../rules/catalogue.js';
 import { reviewList, SECTIONS } from '../../rules/climb_list/review.js';
@@ -65,21 +66,16 @@ function ReviewList({ form }) {
   const listedIds = new Set(rows.filter(({ isTicked }) => isTicked).map(({ climb }) => climb.peak_id));
   return (
     <>
-      <FlatList
+      <RowList
         testID="many-list"
-        data={[...itemsOf(rows), ...PEAK_ITEMS]}
-        renderItem={({ item }) => (
-          <Item form={form} item={item} isListed={listedIds.has(item.peak?.id)} today={today} />
-        )}
-        initialNumToRender={10}
-        maxToRenderPerBatch={5}
-        windowSize={reading ? 5 : 11}
-        keyboardShouldPersistTaps="handled"
+        subject={reading}
+        items={[...itemsOf(rows), ...PEAK_ITEMS]}
+        keyField="key"
+        renderRow={(item) => <Item form={form} item={item} isListed={listedIds.has(item.peak?.id)} today={today} />}
+        rowsInView={8}
         automaticallyAdjustKeyboardInsets
-        // On Android a clipped header loses its text box's focus.
-        removeClippedSubviews={false}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<Header form={form} reading={reading} />}
+        header={<Header form={form} reading={reading} />}
       />
       <SaveBar form={form} listed={rows} today={today} />
     </>

@@ -1,4 +1,5 @@
 import { EmptyCard } from '../../components/cards/empty_card';
+import { AfterPaint } from '../../components/hooks/after_paint';
 import { Page } from '../../components/layout/page';
 import { findPeak } from '../../rules/catalogue.js';
 import { usePositionWatch } from '../../state/position_hooks';
@@ -24,7 +25,9 @@ export function PeakPage({ route, navigation }) {
     <Page key={peak.id} testID="peak-page">
       <PeakTop peak={peak} onOpenMap={openMap} />
       <PeakClimbs peak={peak} />
-      <PeakGuide peak={peak} onOpenMap={openMap} />
+      <AfterPaint>
+        <PeakGuide peak={peak} onOpenMap={openMap} />
+      </AfterPaint>
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { Page } from '../../components/layout/page';
 import { GUTTER, surfaces } from '../../components/theme';
 import { drawImage, shareImage } from '../../device/sharing';
 import { showToast } from '../../state/overlays';
-import { useDiaryIsPartial } from '../../state/use_diary_is_partial';
+import { useDiaryIsPartial } from '../../state/diary_hooks';
 import { useWording } from '../../state/use_wording';
 
 export function SharePage() {

@@ -1,8 +1,9 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { REMEMBERED_CLIMBS } from '../support/remembered_climbs.js';
-import { gone, launch, launchSignedIn, pressBack, setOnline, signIn, tap, type, world } from './support/app';
+import { manyClimbs } from '../support/samples.js';
+import { gone, launch, launchSignedIn, layOut, pressBack, setOnline, signIn, tap, type, world } from './support/app';
 import { hardware } from './support/hardware';
 
 // Loaded late, as the app is: it reads the server's address on import.
@@ -188,4 +189,24 @@ test('until the first pull ends there is no total to show or share, even with so
   await setOnline(true);
   await shows('share-card', /5\/39/);
   expect(screen.getByTestId('share')).toBeEnabled();
+});
+
+test('a long diary draws more rows as it is scrolled, and gives up those far behind', async () => {
+  const hiker = await world.server.signIn();
+  await hiker.putAll(manyClimbs(300));
+  await launch();
+  await signIn(hiker.email);
+  await tap('tab-diary');
+  const list = screen.getByTestId('diary-list');
+  const newest = rows('diary-row')[0];
+  const blockHeight = 1200;
+
+  for (let block = 1; block <= 7; block++) {
+    await waitFor(() => expect(rows('diary-row').length).toBeGreaterThanOrEqual(15 * (block + 2)));
+    expect(newest).toBeOnTheScreen();
+    layOut(rows('diary-row')[15 * (block - 1)], 390, blockHeight);
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { y: block * blockHeight } } });
+  }
+  expect(newest).not.toBeOnTheScreen();
+  expect(rows('diary-row').length).toBeLessThan(150);
 });

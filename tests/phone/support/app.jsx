@@ -133,4 +133,5 @@ export async function openPeak(peakId) {
   await tap('tab-peaks');
   await type('peak-search', peakId.replaceAll('-', ' '));
   await tap(`peak-row-${peakId}`);
+  await screen.findByTestId('peak-facts');
 }
