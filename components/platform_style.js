@@ -9,9 +9,5 @@ export const CLIP = 'hidden';
 /** A phone's text box grows with its lines unasked. */
 export const FITS_ITS_TEXT = {};
 
-/** A phone's navigator puts a screen away by itself, and it keeps its layout meanwhile. */
-export const OUT_OF_VIEW = {};
-export const PAGE_PRESENTATION = 'card';
-
 /** A phone moves a view without drawing it again. */
 export const MOVES_WHOLE = {};

@@ -9,11 +9,5 @@ export const CLIP = 'clip';
 
 export const FITS_ITS_TEXT = { fieldSizing: 'content' };
 
-/** Hidden, but with its layout kept, as on a phone. After "display: none" a list would measure every row again. */
-export const OUT_OF_VIEW = { contentVisibility: 'hidden' };
-
-/** The one kind of page under which the navigator does not set "display: none". Ours are opaque all the same. */
-export const PAGE_PRESENTATION = 'transparentModal';
-
 /** Otherwise the whole page is painted again for each frame of a slide. */
 export const MOVES_WHOLE = { willChange: 'transform' };

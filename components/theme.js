@@ -1,7 +1,7 @@
 import { colours } from './palette.js';
-import { capped, CLIP, FITS_ITS_TEXT, MOVES_WHOLE, OUT_OF_VIEW, PAGE_PRESENTATION, scalable } from './platform_style';
+import { capped, CLIP, FITS_ITS_TEXT, MOVES_WHOLE, scalable } from './platform_style';
 
-export { capped, CLIP, colours, FITS_ITS_TEXT, MOVES_WHOLE, OUT_OF_VIEW, PAGE_PRESENTATION, scalable };
+export { capped, CLIP, colours, FITS_ITS_TEXT, MOVES_WHOLE, scalable };
 
 export const difficultyColours = {
   easy: { fill: colours.paleGreen, ink: colours.greenInk },
@@ -27,6 +27,8 @@ export const typeScale = {
   tiny: type(12),
   tinyStrong: type(12, fonts.bold),
 };
+
+export const PAGE_TITLE = { fontFamily: fonts.bold, fontSize: 20, fontWeight: 'normal' };
 
 /** Beside a picture on a small phone, the longest peak name fits its line up to this size. */
 export const CARD_NAME_SCALE = 1.6;

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Toast } from '../components/sheets/toast';
 import { Underlay } from '../components/sheets/underlay';
-import { colours, fonts, PAGE_PRESENTATION } from '../components/theme';
+import { colours, PAGE_TITLE } from '../components/theme';
 import { announceLanguage } from '../device/language';
 import { removeSharedFiles } from '../device/shared_files';
 import { findPeak } from '../rules/catalogue.js';
@@ -19,7 +19,7 @@ import { account } from '../state/services';
 import { useSettings } from '../state/settings';
 import { awaitedAddress } from '../state/use_sign_in';
 import { useWording } from '../state/use_wording';
-import { backArrow } from './back_arrow';
+import { stackScenes } from './scenes';
 import { screenLayout } from './screen_layout';
 import { deferredPart } from './deferred_part';
 import { links } from './links';
@@ -42,11 +42,7 @@ const THEME = {
     border: colours.rule,
   },
 };
-const HEADER = {
-  headerLeft: backArrow,
-  headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: { fontFamily: fonts.bold, fontSize: 20, fontWeight: 'normal' },
-};
+const HEADER = { headerBackButtonDisplayMode: 'minimal', headerTitleStyle: PAGE_TITLE };
 
 // A newcomer's link waits behind Welcome. These two ask for no screen in particular, so a guest still starts on Peaks.
 const WAYS_IN = /^\/?(sign-in)?(\?|$)/;
@@ -71,6 +67,7 @@ function Screens() {
 
   return (
     <Stack.Navigator
+      layout={stackScenes}
       screenOptions={HEADER}
       screenLayout={screenLayout}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
@@ -78,12 +75,10 @@ function Screens() {
       {isSignedIn || isGuest ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={bare} />
-          <Stack.Group screenOptions={{ presentation: PAGE_PRESENTATION }}>
-            <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
-            <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
-            <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
-            <Stack.Screen name="AddMany" component={AddManyPage} options={{ title: t('many.title') }} />
-          </Stack.Group>
+          <Stack.Screen name="Peak" component={PeakPage} options={peakTitle} />
+          <Stack.Screen name="Achievements" component={AchievementsList} options={{ title: t('badges.title') }} />
+          <Stack.Screen name="ShareCard" component={SharePage} options={{ title: t('share.title') }} />
+          <Stack.Screen name="AddMany" component={AddManyPage} options={{ title: t('many.title') }} />
           {!isSignedIn && <Stack.Screen name="SignIn" component={WelcomeScreen} options={bare} />}
         </>
       ) : (

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CrashGuard } from '../components/crash_guard';
-import { colours, OUT_OF_VIEW } from '../components/theme';
+import { colours } from '../components/theme';
 import { WordingProvider } from '../state/use_wording';
 
 function ScreenFrame({ children }) {
-  const outOfView = !useIsFocused();
   return (
-    <View style={[styles.screen, outOfView && styles.outOfView]}>
-      <WordingProvider outOfView={outOfView}>{children}</WordingProvider>
+    <View style={styles.screen}>
+      <WordingProvider outOfView={!useIsFocused()}>{children}</WordingProvider>
     </View>
   );
 }
@@ -24,5 +23,4 @@ export function screenLayout({ navigation, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.ground },
-  outOfView: OUT_OF_VIEW,
 });

@@ -37,7 +37,7 @@ const TabButton = memo(function TabButton({ name, isCurrent, navigate }) {
 });
 
 /** The navigator's own bar redraws all five buttons, each with two icons, at every change of screen. */
-export function TabBar({ current, navigate }) {
+function TabBar({ current, navigate }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {Object.keys(ICONS).map((name) => (
@@ -46,6 +46,10 @@ export function TabBar({ current, navigate }) {
     </View>
   );
 }
+
+export const tabBar = ({ state, navigation }) => (
+  <TabBar current={state.routes[state.index].name} navigate={navigation.navigate} />
+);
 
 const styles = StyleSheet.create({
   bar: {

@@ -3,8 +3,9 @@ import { HomeScreen } from '../screens/home';
 import { useSession } from '../state/diary_hooks';
 import { useWording } from '../state/use_wording';
 import { deferredPart } from './deferred_part';
+import { tabScenes } from './scenes';
 import { screenLayout } from './screen_layout';
-import { TabBar } from './tab_bar';
+import { tabBar } from './tab_bar';
 
 const Tab = createBottomTabNavigator();
 
@@ -16,16 +17,13 @@ const SCREENS = {
   Settings: deferredPart('SettingsScreen'),
 };
 
-const tabBar = ({ state, navigation }) => (
-  <TabBar current={state.routes[state.index].name} navigate={navigation.navigate} />
-);
-
 export function Tabs() {
   const { t } = useWording();
   return (
     <Tab.Navigator
       initialRouteName={useSession() ? 'Home' : 'Peaks'}
       backBehavior="history"
+      layout={tabScenes}
       tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}

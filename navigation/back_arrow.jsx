@@ -1,2 +1,0 @@
-/** A phone draws its own. */
-export const backArrow = undefined;

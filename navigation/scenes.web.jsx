@@ -1,0 +1,55 @@
+// In a browser these stand in for the navigators' own views, which are only imitations of the native ones there, and
+// restyle or lay out a whole screen each time that it comes back.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PageHeader } from './page_header.web';
+import { tabBar } from './tab_bar';
+
+function Scene({ isShown, children }) {
+  return (
+    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
+      {children}
+    </View>
+  );
+}
+
+function Scenes({ routes, current, descriptors }) {
+  const scenes = routes.map(({ key }) => {
+    const { options, navigation, render } = descriptors[key];
+    return (
+      <Scene key={key} isShown={key === current}>
+        {options.headerShown !== false && <PageHeader title={options.title} onBack={navigation.goBack} />}
+        {render()}
+      </Scene>
+    );
+  });
+  return <View style={styles.scenes}>{scenes}</View>;
+}
+
+const currentKey = ({ routes, index }) => routes[index].key;
+
+/** A tab is first drawn when it is first visited. */
+function VisitedTabs({ state, descriptors }) {
+  const current = currentKey(state);
+  const [visited, setVisited] = useState([current]);
+  if (!visited.includes(current)) setVisited([...visited, current]);
+  const routes = state.routes.filter(({ key }) => visited.includes(key));
+  return <Scenes routes={routes} current={current} descriptors={descriptors} />;
+}
+
+export const tabScenes = ({ state, descriptors, navigation }) => (
+  <>
+    <VisitedTabs state={state} descriptors={descriptors} />
+    {tabBar({ state, navigation })}
+  </>
+);
+
+export const stackScenes = ({ state, descriptors }) => (
+  <Scenes routes={state.routes} current={currentKey(state)} descriptors={descriptors} />
+);
+
+const styles = StyleSheet.create({
+  scenes: { flex: 1 },
+  // Hidden, but with its layout and its scroll position kept, as on a phone.
+  hidden: { contentVisibility: 'hidden', zIndex: -1 },
+});
