@@ -12,6 +12,8 @@ window.navigation?.addEventListener('navigate', (event) => {
 /** Gives a sheet or dialog Escape and the Back button until the result is called, and then returns the focus. */
 export function captureBack(onBack) {
   const opener = document.activeElement;
+  // Enter would press a covered button again, and a screen reader would stay on it.
+  if (opener?.closest('[aria-hidden=true]')) opener.blur();
   layers.push(onBack);
   return () => {
     layers.splice(layers.indexOf(onBack), 1);

@@ -15,7 +15,8 @@ export function Tappable({ style, disabled, onPress, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH },
+  // A browser would otherwise put a caret there, and look for its place through every hidden screen at each frame.
+  target: { minHeight: TOUCH, minWidth: TOUCH, userSelect: 'none' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -159,3 +159,20 @@ for (const language of ['en', 'bg']) {
     assert.equal(await phone.find('rival-notes').count(), 0);
   });
 }
+
+browserTest('keys cannot reach what a sheet covers, even when a tap opened it', async (world) => {
+  const phone = await world.openPhone();
+  const { page } = phone;
+  await phone.signIn();
+  const focusIsCovered = () => page.evaluate(() => Boolean(document.activeElement.closest('[aria-hidden=true]')));
+  await phone.tap('log-climb');
+  await phone.find('climb-peak-musala').waitFor();
+  assert.equal(await focusIsCovered(), false);
+
+  for (const key of ['Tab', 'Tab', 'Shift+Tab', 'Shift+Tab', 'Shift+Tab', 'Shift+Tab']) {
+    await page.keyboard.press(key);
+    assert.equal(await focusIsCovered(), false);
+  }
+  await page.keyboard.press('Escape');
+  await page.locator('[data-testid=log-climb]:focus').waitFor();
+});
