@@ -25,6 +25,10 @@ export function gapTo({ left, top, width, height }, { x, y }) {
   return Math.sqrt(across * across + down * down);
 }
 
+/** Whether a place is in view, or so near that it may get a name. */
+export const isNearView = (place, camera, size) =>
+  gapTo({ left: 0, top: 0, ...size }, screenPoint(place, camera, size)) < BEYOND_VIEW;
+
 // An upper bound for the app's font at the labels' 12 points, as neither map can measure text before drawing it.
 const widthOf = (text) => Math.ceil(text.length * 6.4 + (text.match(/[A-ZА-Яmwмтшщжфю]/g)?.length ?? 0) * 3 + 2);
 

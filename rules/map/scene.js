@@ -1,7 +1,7 @@
 import { outingsOf, stopsOf } from '../plans.js';
 import { project, screenPoint, unproject } from './camera.js';
 import { peakWithinWalk } from './framing.js';
-import { placeLabels } from './labels.js';
+import { isNearView, placeLabels } from './labels.js';
 import { MARKER_RADII, markersOf, stacked } from './markers.js';
 import { COUNTRY_NAMES } from './outline.js';
 import { PLACES, startPlacesOf } from './places.js';
@@ -48,7 +48,7 @@ export const roundDistance = (metres, wording) =>
   metres < 1000 ? wording.metres(metres) : wording.t('units.km', { value: metres / 1000 });
 
 /** The places that want a name, in the order in which they get to choose its spot. */
-function candidates({ camera, withGeography }, { markers, rings, foremost }, wording) {
+function candidates({ camera, size, withGeography }, { markers, rings, foremost }, wording) {
   const named = (kind, radius) => (place) => ({
     id: place.id ?? place.name_en,
     lat: place.lat,
@@ -65,7 +65,9 @@ function candidates({ camera, withGeography }, { markers, rings, foremost }, wor
     isEssential: marker.id === foremost?.id,
   }));
   const isUnmarked = (place) => !markers.some(({ id }) => id === place.id);
-  const towns = withGeography ? PLACES.filter((place) => isWorthNaming(place, camera.zoom) && isUnmarked(place)) : [];
+  const wantsName = (place) =>
+    isWorthNaming(place, camera.zoom) && isNearView(place, camera, size) && isUnmarked(place);
+  const towns = withGeography ? PLACES.filter(wantsName) : [];
   const all = [
     ...symbols,
     ...rings.flatMap((ring) => ringNames(ring, camera.zoom, wording)),
