@@ -10,6 +10,8 @@ const APP_CODE = '^(?!.*/(node_modules|tests/phone)/).+\\.jsx?$';
 
 module.exports = {
   testTimeout: 60000,
+  // Each file leaves a copy of React Native in its worker. A worker of gigabytes takes longer to end than Jest waits.
+  workerIdleMemoryLimit: '700MB',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/**/*.test.js?(x)'],
