@@ -32,7 +32,8 @@ function updateRows(before, { kind, entries, unshownIds }) {
   for (const id of unshownIds) {
     const { record, sync_state, refusal } = entries.get(id) ?? {};
     const isShown = record && isReadable(kind, record) && kind.isKnown(id, record);
-    const row = isShown ? { ...record, id, sync_state, refusal } : undefined;
+    // Not a spread, after which V8 gives each row a shape of its own, and every pass over the diary is slow.
+    const row = isShown ? Object.assign({}, record, { id, sync_state, refusal }) : undefined;
     if (!dequal(row, before.get(id))) changes.set(id, row);
   }
   unshownIds.clear();
