@@ -219,3 +219,13 @@ browserTest('a peak’s small map lets the page scroll', async (world) => {
     () => document.querySelector('[data-testid=small-map]').getBoundingClientRect().top < 0,
   );
 });
+
+browserTest('a marker that is chosen by keyboard keeps the focus, and grows round its summit', async (world) => {
+  const phone = await guestOnMap(world, { permissions: [] });
+  const marker = phone.find('marker-botev');
+  await marker.press('Enter');
+  await markerShows(phone, 'botev', 'unclimbed_selected');
+  await phone.settle();
+  assert.equal(await phone.page.evaluate(() => document.activeElement.dataset.testid), 'marker-botev');
+  assert.deepEqual(await marker.locator('svg').boundingBox(), await marker.boundingBox());
+});

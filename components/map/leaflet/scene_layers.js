@@ -33,27 +33,45 @@ function keyed({ keyOf, build, update }) {
   };
 }
 
+const drawings = {};
+
+/** Each kind's drawing is parsed once, and then copied. */
+function iconOf({ art, number }) {
+  drawings[art] ??= Object.assign(L.DomUtil.create('div'), { innerHTML: markerSvg(art) });
+  const html = drawings[art].cloneNode(true);
+  if (number) L.DomUtil.create('span', '', html).textContent = number;
+  const size = 2 * MARKER_RADII[art];
+  return L.divIcon({ html, className: 'map-marker', iconSize: [size, size] });
+}
+
+/** A marker keeps its element when its look or its words change, and so keeps the keyboard's focus. */
 function markerLayers(map, onPress) {
+  const looks = new WeakMap();
+  const lookOf = ({ art, number }) => `${art} ${number}`;
+  const heightOf = (marker) => layerOf(marker) * 100000;
+
   return keyed({
-    keyOf: ({ id, art, label }) => `${id} ${art} ${label}`,
-    update: (layer, marker) => layer.getLatLng().equals(toLatLng(marker)) || layer.setLatLng(toLatLng(marker)),
+    keyOf: testIdOf,
     build(marker) {
-      const [size, isPeak] = [2 * MARKER_RADII[marker.art], marker.kind === 'peak'];
-      const html = markerSvg(marker.art) + (marker.number ? `<span>${marker.number}</span>` : '');
+      const isPeak = marker.kind === 'peak';
       const layer = L.marker(toLatLng(marker), {
-        icon: L.divIcon({ html, className: 'map-marker', iconSize: [size, size] }),
+        icon: iconOf(marker),
         interactive: isPeak,
         keyboard: isPeak,
         bubblingMouseEvents: true,
-        zIndexOffset: layerOf(marker) * 100000,
+        zIndexOffset: heightOf(marker),
       }).addTo(map);
-
-      const element = layer.getElement();
-      element.setAttribute('role', isPeak ? 'button' : 'img');
-      element.setAttribute('aria-label', marker.label);
-      Object.assign(element.dataset, { art: marker.art, testid: testIdOf(marker) });
+      looks.set(layer, lookOf(marker));
+      layer.getElement().setAttribute('role', isPeak ? 'button' : 'img');
       layer.on('keypress', ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress(marker));
       return layer;
+    },
+    update(layer, marker) {
+      if (!layer.getLatLng().equals(toLatLng(marker))) layer.setLatLng(toLatLng(marker));
+      if (looks.get(layer) !== lookOf(marker)) layer.setIcon(iconOf(marker)).setZIndexOffset(heightOf(marker));
+      looks.set(layer, lookOf(marker));
+      layer.getElement().setAttribute('aria-label', marker.label);
+      Object.assign(layer.getElement().dataset, { art: marker.art, testid: testIdOf(marker) });
     },
   });
 }
