@@ -53,20 +53,21 @@ export function RowList({ items, keyField = 'id', renderRow, rowsInView, subject
   const wanted = Math.min(items.length, Math.max((topBlock + BLOCKS_AHEAD) * ROWS_PER_BLOCK, 2 * rowsInView));
   const scroller = useRef(null);
   const heights = useRef([]);
-  const offset = useRef(0);
+  // Scrolling forces a layout, which a new list is spared. Not its offset, which reads as 0 while it is hidden.
+  const hasScrolled = useRef(false);
 
   useEffect(() => {
     if (drawn < wanted) return afterPaint(() => startTransition(() => setDrawn(drawn + ROWS_PER_STEP)));
   }, [drawn, wanted, setDrawn]);
 
   useEffect(() => {
-    if (offset.current > 0) scroller.current.scrollTo({ y: 0, animated: false });
+    if (hasScrolled.current) scroller.current.scrollTo({ y: 0, animated: false });
   }, [subject]);
 
   function follow(event) {
     onScroll?.(event);
-    offset.current = event.nativeEvent.contentOffset.y;
-    const block = blockAt(offset.current, heights.current);
+    hasScrolled.current = true;
+    const block = blockAt(event.nativeEvent.contentOffset.y, heights.current);
     if (block !== topBlock) setTopBlock(block);
   }
 

@@ -229,3 +229,28 @@ browserTest('a marker that is chosen by keyboard keeps the focus, and grows roun
   assert.equal(await phone.page.evaluate(() => document.activeElement.dataset.testid), 'marker-botev');
   assert.deepEqual(await marker.locator('svg').boundingBox(), await marker.boundingBox());
 });
+
+browserTest(
+  'a new list of near peaks opens at its top, though a summary hid the last one in mid-scroll',
+  async (world) => {
+    const phone = await guestOnMap(world, { position: SOFIA });
+    const list = phone.find('near-list');
+    for (const button of ['peaks-near', 'map-unclimbed']) {
+      await phone.settle();
+      await list
+        .locator('[data-testid^=near-row-]')
+        .last()
+        .evaluate(async (row) => {
+          row.scrollIntoView({ block: 'nearest' });
+          await new Promise(requestAnimationFrame);
+          row.click();
+        });
+      await phone.find('peak-summary').waitFor();
+      await phone.settle();
+      await phone.tap(button);
+      await list.waitFor();
+      await phone.settle();
+      assert.equal(await list.evaluate(({ scrollTop }) => scrollTop), 0, button);
+    }
+  },
+);
