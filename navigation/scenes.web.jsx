@@ -1,6 +1,6 @@
 // In a browser these stand in for the navigators' own views, which are only imitations of the native ones there, and
 // restyle or lay out a whole screen each time that it comes back.
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PageHeader } from './page_header.web';
 import { tabBar } from './tab_bar';
@@ -14,6 +14,8 @@ function Scene({ isShown, children }) {
 }
 
 function Scenes({ routes, current, descriptors }) {
+  // A browser goes on laying out a hidden screen for as long as a caret is left in it.
+  useLayoutEffect(() => () => getSelection().empty(), [current]);
   const scenes = routes.map(({ key }) => {
     const { options, navigation, render } = descriptors[key];
     return (

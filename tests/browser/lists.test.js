@@ -148,3 +148,19 @@ browserTest('badges wait for the first pull, and one from a newer version is not
   letThrough();
   await sees('1 of 13 unlocked');
 });
+
+browserTest('a hidden list keeps its search but no caret, and can be typed in again', async (world) => {
+  const { page, find, tap, signIn, settle } = await world.openPhone();
+  await signIn();
+  await tap('tab-peaks');
+  await tap('peak-search');
+  await page.keyboard.type('mus');
+  await tap('tab-settings');
+  await settle();
+  assert.equal(await page.evaluate(() => getSelection().type), 'None');
+
+  await tap('tab-peaks');
+  await tap('peak-search');
+  await page.keyboard.type('ala');
+  assert.equal(await find('peak-search').inputValue(), 'musala');
+});
