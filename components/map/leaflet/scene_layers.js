@@ -41,13 +41,11 @@ function iconOf({ art, number }) {
   const html = drawings[art].cloneNode(true);
   if (number) L.DomUtil.create('span', '', html).textContent = number;
   const size = 2 * MARKER_RADII[art];
-  return L.divIcon({ html, className: 'map-marker', iconSize: [size, size] });
+  return L.divIcon({ html, className: 'map-marker', iconSize: [size, size], art, number });
 }
 
 /** A marker keeps its element when its look or its words change, and so keeps the keyboard's focus. */
 function markerLayers(map, onPress) {
-  const looks = new WeakMap();
-  const lookOf = ({ art, number }) => `${art} ${number}`;
   const heightOf = (marker) => layerOf(marker) * 100000;
 
   return keyed({
@@ -61,17 +59,18 @@ function markerLayers(map, onPress) {
         bubblingMouseEvents: true,
         zIndexOffset: heightOf(marker),
       }).addTo(map);
-      looks.set(layer, lookOf(marker));
+      layer.getElement().dataset.testid = testIdOf(marker);
       layer.getElement().setAttribute('role', isPeak ? 'button' : 'img');
       layer.on('keypress', ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress(marker));
       return layer;
     },
     update(layer, marker) {
       if (!layer.getLatLng().equals(toLatLng(marker))) layer.setLatLng(toLatLng(marker));
-      if (looks.get(layer) !== lookOf(marker)) layer.setIcon(iconOf(marker)).setZIndexOffset(heightOf(marker));
-      looks.set(layer, lookOf(marker));
+      const { art, number } = layer.getIcon().options;
+      if (art !== marker.art || number !== marker.number)
+        layer.setIcon(iconOf(marker)).setZIndexOffset(heightOf(marker));
       layer.getElement().setAttribute('aria-label', marker.label);
-      Object.assign(layer.getElement().dataset, { art: marker.art, testid: testIdOf(marker) });
+      layer.getElement().dataset.art = marker.art;
     },
   });
 }
