@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { AppText } from '../controls/app_text';
+import { claimDrags } from '../controls/drags';
 import { colours, GUTTER, PINNED_SCALE, surfaces, TOUCH } from '../theme';
 
 export const DRAWER_MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -24,6 +25,7 @@ export const drawerPaper = {
 export function DrawerHeader({ title, line, after, onHeight }) {
   return (
     <View
+      ref={claimDrags}
       style={styles.handle}
       onLayout={onHeight && (({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height))}
     >
