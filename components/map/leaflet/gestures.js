@@ -1,7 +1,13 @@
+import L from 'leaflet';
+import { claimDrags } from '../../controls/drags.web.js';
 import { toPlace } from './base_layers.js';
 
 const HOLD_MS = 500;
 const SLIP = 10;
+
+// Leaves passive the listeners that Leaflet puts on the document for each touch. With any other kind, Chromium paints
+// the whole page again as a finger lands and as it lifts. `claimDrags` cancels the moves in their place.
+L.Browser.passiveEvents = false;
 
 /** Touches, taps and holds on the map. Leaflet's own hold knows neither a mouse nor iOS's web view. */
 export function watchGestures(map, report) {
@@ -20,6 +26,7 @@ export function watchGestures(map, report) {
     report('onHold', toPlace(map.mouseEventToLatLng(event)));
   }
 
+  claimDrags(container);
   container.addEventListener('pointerdown', (event) => {
     release();
     held = false;
