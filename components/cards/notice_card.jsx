@@ -7,6 +7,9 @@ import { AppText } from '../controls/app_text';
 import { useTextWidth } from '../hooks/use_text_width';
 import { colours } from '../theme';
 
+/** The width of "Местоположението". */
+const LONG_WORD = 130;
+
 const TONES = {
   info: { icon: faCircleInfo, ink: 'navy', backgroundColor: colours.sky, borderColor: colours.teal },
   caution: {
@@ -21,8 +24,8 @@ const TONES = {
 /** A short message, with at most one `action`: `{ label, onPress, testID }`. */
 export function NoticeCard({ text, detail, tone = 'info', icon, action, testID }) {
   const { icon: usualIcon, ink, ...paint } = TONES[tone];
-  const flexBasis = useTextWidth(150);
-  const longWordWidth = useTextWidth(110);
+  const flexBasis = useTextWidth(LONG_WORD + 30);
+  const longWordWidth = useTextWidth(LONG_WORD);
   return (
     <View testID={testID} style={[styles.card, paint]}>
       <View style={[styles.message, { flexBasis }]}>
