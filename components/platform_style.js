@@ -11,3 +11,6 @@ export const FITS_ITS_TEXT = {};
 
 /** A phone moves a view without drawing it again. */
 export const MOVES_WHOLE = {};
+
+/** Hides a view, but keeps its layout and its scroll position. */
+export const OUT_OF_SIGHT = { opacity: 0, pointerEvents: 'none' };

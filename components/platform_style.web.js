@@ -11,3 +11,6 @@ export const FITS_ITS_TEXT = { fieldSizing: 'content' };
 
 /** Otherwise the whole page is painted again for each frame of a slide. */
 export const MOVES_WHOLE = { willChange: 'transform' };
+
+/** Unlike transparency, this also keeps the keyboard's focus out. */
+export const OUT_OF_SIGHT = { contentVisibility: 'hidden', zIndex: -1 };

@@ -1,7 +1,7 @@
 import { colours } from './palette.js';
-import { capped, CLIP, FITS_ITS_TEXT, MOVES_WHOLE, scalable } from './platform_style';
+import { capped, CLIP, FITS_ITS_TEXT, MOVES_WHOLE, OUT_OF_SIGHT, scalable } from './platform_style';
 
-export { capped, CLIP, colours, FITS_ITS_TEXT, MOVES_WHOLE, scalable };
+export { capped, CLIP, colours, FITS_ITS_TEXT, MOVES_WHOLE, OUT_OF_SIGHT, scalable };
 
 export const difficultyColours = {
   easy: { fill: colours.paleGreen, ink: colours.greenInk },

@@ -2,6 +2,7 @@
 // restyle or lay out a whole screen each time that it comes back.
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OUT_OF_SIGHT } from '../components/theme';
 import { PageHeader } from './page_header.web';
 import { tabBar } from './tab_bar';
 
@@ -52,6 +53,5 @@ export const stackScenes = ({ state, descriptors }) => (
 
 const styles = StyleSheet.create({
   scenes: { flex: 1 },
-  // Hidden, but with its layout and its scroll position kept, as on a phone.
-  hidden: { contentVisibility: 'hidden', zIndex: -1 },
+  hidden: OUT_OF_SIGHT,
 });

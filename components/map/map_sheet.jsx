@@ -14,6 +14,7 @@ import { ExportGpxButton } from '../plans/export_gpx';
 import { PlanList } from '../plans/plan_list';
 import { DrawerHeader } from '../sheets/drawer_header';
 import { LowToastSlot } from '../sheets/toast';
+import { OUT_OF_SIGHT } from '../theme';
 import { MapDrawer } from './map_drawer';
 import { NearList } from './near_list';
 import { PeakSummary } from './peak_summary';
@@ -74,10 +75,16 @@ export function MapSheet() {
 
   return (
     <MapDrawer heights={heights} stop={stop} onStop={map.setStop} header={header}>
-      {selected && <PeakSummary key={selected.id} peak={selected} />}
-      {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
-      <View style={showsList ? styles.list : styles.hidden}>
-        <AfterPaint>{planCount === null ? <NearList /> : <PlanList />}</AfterPaint>
+      <View style={styles.body}>
+        <View
+          aria-hidden={!showsList}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, !showsList && styles.hidden]}
+        >
+          <AfterPaint>{planCount === null ? <NearList /> : <PlanList />}</AfterPaint>
+        </View>
+        {selected && <PeakSummary key={selected.id} peak={selected} />}
+        {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
       </View>
       {stop === RAISED && isFocused && <LowToastSlot />}
     </MapDrawer>
@@ -85,6 +92,6 @@ export function MapSheet() {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  hidden: { display: 'none' },
+  body: { flex: 1 },
+  hidden: OUT_OF_SIGHT,
 });

@@ -75,6 +75,23 @@ browserTest('the sheet is where it was after a visit to another tab', async (wor
   }
 });
 
+browserTest('under a peak’s card the list keeps its place, and the Tab key goes to the card', async (world) => {
+  const phone = await guestOnMap(world, { position: SOFIA });
+  const row = phone.find('near-row-ruen');
+  await row.focus();
+  await phone.settle();
+  const before = await row.boundingBox();
+  await phone.page.keyboard.press('Enter');
+  await phone.find('peak-summary').waitFor();
+  assert.equal(await phone.find('near-list').count(), 0);
+  await phone.page.keyboard.press('Tab');
+  assert.ok(await phone.find('peak-summary').evaluate((card) => card.contains(document.activeElement)));
+  await phone.page.keyboard.press('Escape');
+  await phone.settle();
+  assert.deepEqual(await row.boundingBox(), before);
+  assert.ok(await row.evaluate((element) => element === document.activeElement));
+});
+
 browserTest('each list of piled peaks opens at its top', async (world) => {
   const phone = await guestOnMap(world, { height: 568 });
   await phone.page.mouse.click(...(await markerPoint(phone, 'strazha')));
