@@ -2,17 +2,9 @@
 // restyle or lay out a whole screen each time that it comes back.
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OUT_OF_SIGHT } from '../components/theme';
+import { Pane } from '../components/layout/pane';
 import { PageHeader } from './page_header.web';
 import { tabBar } from './tab_bar';
-
-function Scene({ isShown, children }) {
-  return (
-    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
-      {children}
-    </View>
-  );
-}
 
 function Scenes({ routes, current, descriptors }) {
   // A browser goes on laying out a hidden screen for as long as a caret is left in it.
@@ -20,10 +12,10 @@ function Scenes({ routes, current, descriptors }) {
   const scenes = routes.map(({ key }) => {
     const { options, navigation, render } = descriptors[key];
     return (
-      <Scene key={key} isShown={key === current}>
+      <Pane key={key} isShown={key === current}>
         {options.headerShown !== false && <PageHeader title={options.title} onBack={navigation.goBack} />}
         {render()}
-      </Scene>
+      </Pane>
     );
   });
   return <View style={styles.scenes}>{scenes}</View>;
@@ -53,5 +45,4 @@ export const stackScenes = ({ state, descriptors }) => (
 
 const styles = StyleSheet.create({
   scenes: { flex: 1 },
-  hidden: OUT_OF_SIGHT,
 });

@@ -10,11 +10,11 @@ import { useMap, useMapState } from '../../state/map_hooks';
 import { useWording } from '../../state/use_wording';
 import { IconButton } from '../controls/button';
 import { AfterPaint } from '../hooks/after_paint';
+import { Pane } from '../layout/pane';
 import { ExportGpxButton } from '../plans/export_gpx';
 import { PlanList } from '../plans/plan_list';
 import { DrawerHeader } from '../sheets/drawer_header';
 import { LowToastSlot } from '../sheets/toast';
-import { OUT_OF_SIGHT } from '../theme';
 import { MapDrawer } from './map_drawer';
 import { NearList } from './near_list';
 import { PeakSummary } from './peak_summary';
@@ -76,13 +76,9 @@ export function MapSheet() {
   return (
     <MapDrawer heights={heights} stop={stop} onStop={map.setStop} header={header}>
       <View style={styles.body}>
-        <View
-          aria-hidden={!showsList}
-          collapsable={false}
-          style={[StyleSheet.absoluteFill, !showsList && styles.hidden]}
-        >
+        <Pane isShown={showsList}>
           <AfterPaint>{planCount === null ? <NearList /> : <PlanList />}</AfterPaint>
-        </View>
+        </Pane>
         {selected && <PeakSummary key={selected.id} peak={selected} />}
         {pile && <PileList key={pile.map(({ id }) => id).join()} pile={pile} />}
       </View>
@@ -93,5 +89,4 @@ export function MapSheet() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  hidden: OUT_OF_SIGHT,
 });
