@@ -38,6 +38,8 @@ export const PINNED_SCALE = 1.3;
 
 export const GUTTER = 16;
 export const TOUCH = 44;
+/** A finger that moves further has begun a drag. */
+export const TAP_SLIP = 6;
 export const COLUMN_WIDTH = 520;
 
 const outlined = { backgroundColor: colours.white, borderColor: colours.teal, borderWidth: 1.5 };

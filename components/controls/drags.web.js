@@ -1,5 +1,4 @@
-// Safari reports the smallest move, and gives no click after one that was cancelled.
-const TAP_SLIP = 6;
+import { TAP_SLIP } from '../theme';
 
 /**
  * Keeps from the browser the drags that begin in `element`. Serves as a ref. Chromium would take a quick one for a
@@ -13,6 +12,7 @@ export function claimDrags(element) {
   function move(event) {
     const { clientX, clientY } = event.changedTouches[0];
     const isDrag = Math.hypot(clientX - start.clientX, clientY - start.clientY) > TAP_SLIP;
+    // Cancelling a smaller move could cost a tap its click.
     if (isDrag && event.cancelable) event.preventDefault();
   }
   element?.addEventListener('touchstart', begin, { passive: true });

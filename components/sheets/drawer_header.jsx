@@ -3,16 +3,14 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { AppText } from '../controls/app_text';
 import { claimDrags } from '../controls/drags';
-import { colours, GUTTER, PINNED_SCALE, surfaces, TOUCH } from '../theme';
+import { colours, GUTTER, PINNED_SCALE, surfaces, TAP_SLIP, TOUCH } from '../theme';
 
 export const DRAWER_MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 /** A flick counts for as far as it would carry the sheet in this time. */
 export const THROW_S = 0.2;
 
-const TAP_SLIP = [-6, 6];
-
-export const verticalDrag = () => Gesture.Pan().activeOffsetY(TAP_SLIP);
+export const verticalDrag = () => Gesture.Pan().activeOffsetY([-TAP_SLIP, TAP_SLIP]);
 
 export const drawerPaper = {
   ...surfaces.floating,
