@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
-import { findPeak } from '../../rules/catalogue.js';
 import { browserTest } from '../support/browser_test.js';
 import { perform, sendTouch, touch, TOUCH_SCREEN } from '../support/fingers.js';
-import { guestOnMap, markerPoint, markerShows, middleOf, startingAt } from '../support/map_browser.js';
-import { SOFIA } from '../support/samples.js';
+import { gapToStrazha, guestOnMap, markerPoint, markerShows, middleOf, nearLyubash } from '../support/map_browser.js';
 
 const spot = ([x, y]) => ({ x, y });
 const touchOn = async (phone, testId) => touch(phone, spot(await middleOf(phone.find(testId))));
 const flick = (phone, { x, y }, down) => perform(phone, (share) => [{ x, y: y + down * share }], 5);
 
 async function overLyubash(world) {
-  const prepare = startingAt(findPeak('lyubash'), 10.2);
-  const phone = await guestOnMap(world, { ...TOUCH_SCREEN, position: SOFIA, prepare });
+  const phone = await guestOnMap(world, { ...TOUCH_SCREEN, ...nearLyubash(10.2) });
   await phone.settle();
   return phone;
 }
@@ -20,11 +17,6 @@ async function flickSheet(phone, headerButton, down) {
   const [, y] = await middleOf(phone.find(headerButton));
   await flick(phone, { x: 60, y }, down);
   return y;
-}
-
-async function gapToStrazha(phone) {
-  const [[x], [otherX]] = [await markerPoint(phone, 'lyubash'), await markerPoint(phone, 'strazha')];
-  return x - otherX;
 }
 
 browserTest('a flick raises the map’s sheet, and the tap that follows is heard', async (world) => {

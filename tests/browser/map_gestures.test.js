@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import { findPeak } from '../../rules/catalogue.js';
 import { browserTest } from '../support/browser_test.js';
-import { guestOnMap, markerPoint, markerShows, middleOf, nameOnMap, startingAt } from '../support/map_browser.js';
+import {
+  gapToStrazha,
+  guestOnMap,
+  markerPoint,
+  markerShows,
+  middleOf,
+  nameOnMap,
+  nearLyubash,
+  startingAt,
+} from '../support/map_browser.js';
 import { SOFIA } from '../support/samples.js';
-
-const nearLyubash = (zoom) => ({ position: SOFIA, prepare: startingAt(findPeak('lyubash'), zoom) });
 
 async function edges(phone) {
   await phone.settle();
@@ -39,10 +46,10 @@ browserTest('a double tap on a marker gives that peak, closer than one tap does'
     const phone = await guestOnMap(world, { position: SOFIA, prepare: startingAt(findPeak('kitka'), 10.2) });
     await phone.page.mouse[tapOn](...(await markerPoint(phone, 'lyubash')));
     await phone.find('peak-summary').waitFor();
-    const [[x], [otherX]] = [await markerPoint(phone, 'lyubash'), await markerPoint(phone, 'strazha')];
+    const [x] = await markerPoint(phone, 'lyubash');
     await markerShows(phone, 'lyubash', 'unclimbed_selected');
     assert.ok(Math.abs(x - 195) < 3);
-    return x - otherX;
+    return gapToStrazha(phone);
   };
   assert.equal(Math.round((await gapAfter('dblclick')) / (await gapAfter('click'))), 2);
 });

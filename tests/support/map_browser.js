@@ -1,3 +1,6 @@
+import { findPeak } from '../../rules/catalogue.js';
+import { SOFIA } from './samples.js';
+
 /** A guest on the Map tab, with its markers and its list drawn. */
 export async function guestOnMap(world, options) {
   const phone = await world.openPhone(options);
@@ -38,3 +41,11 @@ export const startingAt =
       (value) => localStorage.setItem('settings/last_map_region', JSON.stringify({ format: 1, value })),
       { lat, lon, zoom },
     );
+
+export const nearLyubash = (zoom) => ({ position: SOFIA, prepare: startingAt(findPeak('lyubash'), zoom) });
+
+/** How far Strazha is drawn from Lyubash, which doubles with each step of zoom. */
+export async function gapToStrazha(phone) {
+  const [[x], [otherX]] = [await markerPoint(phone, 'lyubash'), await markerPoint(phone, 'strazha')];
+  return x - otherX;
+}
